@@ -1,0 +1,1 @@
+"""Cauce wallet server."""
