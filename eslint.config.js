@@ -1,0 +1,92 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+const NATIVE_PACKAGES = [
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  'react-native-device-info',
+  'react-native-get-random-values',
+  'react-native-keychain',
+  'react-native-linear-gradient',
+  'react-native-permissions',
+  'react-native-share',
+  'react-native-view-shot',
+  'react-native-vision-camera',
+];
+
+// Node and Chromium have these and Hermes does not, so no test would notice.
+const GLOBALS_MISSING_ON_PHONE = [
+  'Buffer',
+  'EventSource',
+  'TextDecoder',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'structuredClone',
+  'window',
+];
+const PROPERTIES_MISSING_ON_PHONE = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'StyleSheet', property: 'absoluteFillObject' },
+];
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**', 'react-native-web', 'react-dom'],
+  message: 'The phone app must not import development code.',
+};
+const NATIVE_IMPORTS = {
+  group: [
+    ...NATIVE_PACKAGES,
+    '**/src/native',
+    '../**/native',
+    '../**/native/*',
+  ],
+  message: 'Use the adapter from useAdapters() instead of a native module.',
+};
+
+const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
+
+module.exports = [
+  {
+    ignores: [
+      '**/build/',
+      '**/*.d.ts',
+      '.dev-data/',
+      'android/',
+      'ios/',
+      'server/',
+      'test-results/',
+    ],
+  },
+  ...reactNativeConfig,
+  { ...reactNativeConfig.at(-1), files: TEST_FILES },
+  {
+    files: ['src/**/*.{js,jsx}', 'App.jsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONE],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS] },
+      ],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONE],
+      'react-native/no-color-literals': 'error',
+      'react-native/no-unused-styles': 'error',
+    },
+  },
+  {
+    files: ['src/native/**/*.{js,jsx}', 'index.js'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+  },
+];
