@@ -1,0 +1,26 @@
+import { createFakeAdapters } from '../fakes';
+import { createFakeDeviceInfo } from '../fakes/deviceInfo';
+import { createFakePermissions } from '../fakes/permissions';
+import { createFakeStorage } from '../fakes/storage';
+import CssGradient from './CssGradient';
+import DateInput from './DateInput';
+import { imageDownload } from './imageDownload';
+import { createLocalStorageMap } from './localStorageMap';
+
+/** The fakes, with state that survives a reload as it survives an app restart. */
+export const createBrowserAdapters = () => {
+  const fakes = createFakeAdapters();
+  return {
+    ...fakes,
+    secureStorage: createFakeStorage(createLocalStorageMap('secure')),
+    cacheStorage: createFakeStorage(createLocalStorageMap('cache')),
+    permissions: createFakePermissions(createLocalStorageMap('permission')),
+    deviceInfo: createFakeDeviceInfo(navigator.language),
+    imageSharing: imageDownload,
+    views: {
+      ...fakes.views,
+      DatePicker: DateInput,
+      LinearGradient: CssGradient,
+    },
+  };
+};

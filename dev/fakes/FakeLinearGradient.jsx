@@ -1,0 +1,7 @@
+import { View } from 'react-native';
+
+const FakeLinearGradient = ({ colors, style }) => (
+  <View style={[{ backgroundColor: colors[0] }, style]} />
+);
+
+export default FakeLinearGradient;

@@ -1,0 +1,21 @@
+export const createFakeNetwork = () => {
+  const listeners = new Set();
+  let isConnected = true;
+
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+
+    setConnected: nextIsConnected => {
+      if (nextIsConnected !== isConnected) {
+        isConnected = nextIsConnected;
+        listeners.forEach(listener => listener(isConnected));
+      }
+    },
+  };
+};

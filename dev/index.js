@@ -1,0 +1,20 @@
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name as appName } from '../app.json';
+import { createBrowserAdapters } from './browser/adapters';
+import { createDevice } from './browser/device';
+
+const adapters = createBrowserAdapters();
+const config = {
+  apiUrl: `${window.location.origin}/api`,
+  supportPhone: '800 555 0100',
+  supportEmail: 'ayuda@example.com',
+};
+
+window.device = createDevice(adapters);
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+  initialProps: { adapters, config },
+});
