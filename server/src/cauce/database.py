@@ -1,0 +1,165 @@
+"""Engines, transactions and the threads that run them."""
+
+import asyncio
+import sqlite3
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import AbstractContextManager, contextmanager
+from functools import cache
+from typing import Any, Concatenate, ParamSpec, TypeVar
+
+from sqlalchemy import (
+    URL,
+    Connection,
+    CursorResult,
+    Engine,
+    Executable,
+    Table,
+    create_engine,
+    event,
+    make_url,
+)
+from sqlalchemy.dialects import postgresql, sqlite
+
+from cauce.clock import Clock
+from cauce.config import Settings
+from cauce.crypto import Keyring
+from cauce.errors import CommittingError
+
+Arguments = ParamSpec("Arguments")
+Result = TypeVar("Result")
+Parameters = Mapping[str, Any]
+
+SQLITE_BUSY_TIMEOUT_SECONDS = 30
+SQLITE_READ_THREAD_COUNT = 2
+POSTGRESQL_THREAD_COUNT = 4
+
+
+def build_insert(dialect_name: str, table: Table) -> sqlite.Insert | postgresql.Insert:
+    """Return an INSERT that has the `on_conflict_*` methods, which both engines spell alike."""
+    return sqlite.insert(table) if dialect_name == "sqlite" else postgresql.insert(table)
+
+
+@cache
+def _build_insert_if_absent(dialect_name: str, table: Table) -> Executable:
+    statement = build_insert(dialect_name, table).on_conflict_do_nothing()
+    return statement.execution_options(preserve_rowcount=True)
+
+
+class Transaction:
+    """What a service needs: a connection, the keys, and one instant `now` for all its checks."""
+
+    def __init__(self, connection: Connection, clock: Clock, keyring: Keyring) -> None:
+        self.connection = connection
+        self.keyring = keyring
+        self.now = clock.now()
+        self._clock = clock
+
+    def refresh_time(self) -> None:
+        """Read the clock again, after a wait for a lock has made `now` stale."""
+        self.now = self._clock.now()
+
+    def execute(
+        self, statement: Executable, parameters: Parameters | Sequence[Parameters] | None = None
+    ) -> CursorResult[*tuple[Any, ...]]:
+        return self.connection.execute(statement, parameters)
+
+    def insert_if_absent(self, table: Table, values: Parameters) -> bool:
+        """Insert a row, or return False if a unique constraint already has its key."""
+        statement = _build_insert_if_absent(self.connection.dialect.name, table)
+        return self.execute(statement, values).rowcount == 1
+
+
+def _configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
+    # The driver's implicit BEGIN is deferred and skips SELECT, so `_begin` issues its own.
+    connection.isolation_level = None
+    connection.execute("PRAGMA journal_mode = WAL")
+    connection.execute("PRAGMA synchronous = FULL")
+    connection.execute("PRAGMA foreign_keys = ON")
+
+
+def _create_engine(url: URL) -> Engine:
+    if url.get_backend_name() == "postgresql":
+        return create_engine(url, hide_parameters=True, pool_size=2 * POSTGRESQL_THREAD_COUNT)
+    engine = create_engine(
+        url, hide_parameters=True, connect_args={"timeout": SQLITE_BUSY_TIMEOUT_SECONDS}
+    )
+    event.listen(engine, "connect", _configure_sqlite)
+    return engine
+
+
+class Database:
+    """Commands use `begin_*`; routes and the worker use `run_*_transaction`."""
+
+    def __init__(self, settings: Settings, clock: Clock) -> None:
+        self.engine = _create_engine(make_url(settings.database_url))
+        self._clock = clock
+        self._keyring = Keyring(settings.secret_key.get_secret_value())
+        if self.engine.dialect.name == "sqlite":
+            self._begin_read_sql = "BEGIN"
+            self._begin_write_sql = "BEGIN IMMEDIATE"
+            read_thread_count, write_thread_count = SQLITE_READ_THREAD_COUNT, 1
+        else:
+            self._begin_read_sql = "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY"
+            self._begin_write_sql = "SET TRANSACTION ISOLATION LEVEL READ COMMITTED"
+            read_thread_count = write_thread_count = POSTGRESQL_THREAD_COUNT
+        self._read_executor = ThreadPoolExecutor(read_thread_count, "database-read")
+        self._write_executor = ThreadPoolExecutor(write_thread_count, "database-write")
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Transaction]:
+        """Open a consistent snapshot that blocks no writer."""
+        with self.engine.connect() as connection:
+            connection.exec_driver_sql(self._begin_read_sql)
+            yield Transaction(connection, self._clock, self._keyring)
+
+    @contextmanager
+    def begin_write(self) -> Iterator[Transaction]:
+        """Open a transaction that commits on success or CommittingError, and else rolls back."""
+        with self.engine.connect() as connection:
+            connection.exec_driver_sql(self._begin_write_sql)
+            try:
+                yield Transaction(connection, self._clock, self._keyring)
+            except CommittingError:
+                connection.commit()
+                raise
+            connection.commit()
+
+    async def run_read_transaction(
+        self,
+        function: Callable[Concatenate[Transaction, Arguments], Result],
+        *args: Arguments.args,
+        **kwargs: Arguments.kwargs,
+    ) -> Result:
+        return await _run_transaction(
+            self._read_executor, self.begin_read, function, *args, **kwargs
+        )
+
+    async def run_write_transaction(
+        self,
+        function: Callable[Concatenate[Transaction, Arguments], Result],
+        *args: Arguments.args,
+        **kwargs: Arguments.kwargs,
+    ) -> Result:
+        return await _run_transaction(
+            self._write_executor, self.begin_write, function, *args, **kwargs
+        )
+
+    def close(self) -> None:
+        self._read_executor.shutdown()
+        self._write_executor.shutdown()
+        self.engine.dispose()
+
+
+def _run_transaction(
+    executor: ThreadPoolExecutor,
+    begin: Callable[[], AbstractContextManager[Transaction]],
+    function: Callable[Concatenate[Transaction, Arguments], Result],
+    *args: Arguments.args,
+    **kwargs: Arguments.kwargs,
+) -> asyncio.Future[Result]:
+    def call_function() -> Result:
+        with begin() as transaction:
+            return function(transaction, *args, **kwargs)
+
+    return asyncio.get_running_loop().run_in_executor(executor, call_function)

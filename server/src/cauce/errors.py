@@ -1,0 +1,88 @@
+"""Reason codes and the exceptions that carry them."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from enum import StrEnum
+from typing import Self
+
+from pydantic import JsonValue
+from pydantic_core import to_jsonable_python
+
+
+class ErrorCode(StrEnum):
+    """Stable reason for a refusal."""
+
+    http_status: int
+
+    def __new__(cls, value: str, http_status: int = 422) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.http_status = http_status
+        return member
+
+    INVALID_REQUEST = "invalid_request", 422
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    REQUEST_TOO_LARGE = "request_too_large", 413
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+
+    CURP_NOT_IN_ROSTER = "curp_not_in_roster", 422
+    CURP_ALREADY_REGISTERED = "curp_already_registered", 409
+    INVALID_VERIFICATION_CODE = "invalid_verification_code", 422
+    VERIFICATION_ATTEMPTS_EXCEEDED = "verification_attempts_exceeded", 429
+    INVALID_REGISTRATION_TOKEN = "invalid_registration_token", 422
+
+    INVALID_CREDENTIALS = "invalid_credentials", 401
+    ACCOUNT_LOCKED = "account_locked", 423
+    INVALID_TOKEN = "invalid_token", 401
+    SESSION_ENDED = "session_ended", 401
+    PASSWORD_REQUIRED = "password_required", 403
+    INVALID_PIN = "invalid_pin", 403
+    PIN_NOT_SET = "pin_not_set", 409
+
+    IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused", 409
+    REQUEST_CANCELLED = "request_cancelled", 409
+    REQUEST_NOT_FOUND = "request_not_found", 404
+
+    INSUFFICIENT_FUNDS = "insufficient_funds", 422
+    ACCOUNT_FROZEN = "account_frozen", 409
+
+    DEPOSIT_ALREADY_COLLECTED = "deposit_already_collected", 409
+    DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
+    DEPOSIT_EXPIRED = "deposit_expired", 409
+
+    CHAIN_NOT_FOUND = "chain_not_found", 404
+    CHAIN_LIMIT_EXCEEDED = "chain_limit_exceeded", 422
+    MINIMUM_PURCHASE_NOT_MET = "minimum_purchase_not_met", 422
+    TOKEN_NOT_FOUND = "token_not_found", 404
+    TOKEN_EXPIRED = "token_expired", 409
+    TOKEN_CANCELLED = "token_cancelled", 409
+    TOKEN_ALREADY_REDEEMED = "token_already_redeemed", 409
+
+
+class CauceError(Exception):
+    """An expected failure, whose message is safe to show to the caller or the operator."""
+
+
+class ConfigurationError(CauceError):
+    """The settings, the schema or the secret key do not allow the server to run."""
+
+
+class DomainError(CauceError):
+    """A refusal with a reason code. It rolls the transaction back."""
+
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str,
+        details: Mapping[str, JsonValue | datetime] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details: dict[str, JsonValue] = to_jsonable_python(details or {})
+
+
+class CommittingError(DomainError):
+    """A refusal that commits the writes made before it, such as a failure counter."""

@@ -1,0 +1,60 @@
+"""Applies the migrations, and opens a database only when it is ready for this code."""
+
+from contextlib import closing
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import inspect
+
+from cauce.clock import Clock, SystemClock
+from cauce.config import Settings
+from cauce.database import Database, Transaction
+from cauce.errors import ConfigurationError
+from cauce.secret_key import record_secret_key, secret_key_fingerprints, verify_secret_key
+
+
+def _create_alembic_config() -> Config:
+    config = Config()
+    config.set_main_option("script_location", "cauce:migrations")
+    return config
+
+
+def migrate_database(settings: Settings) -> None:
+    """Create or upgrade the schema in one transaction."""
+    with closing(Database(settings, SystemClock())) as database:
+        if database.engine.dialect.name == "sqlite":
+            # SQLite would create the file, and so its WAL, readable by every local user.
+            Path(str(database.engine.url.database)).touch(mode=0o600)
+        with database.begin_write() as transaction:
+            if inspect(transaction.connection).has_table(secret_key_fingerprints.name):
+                verify_secret_key(transaction)
+            config = _create_alembic_config()
+            config.attributes["connection"] = transaction.connection
+            command.upgrade(config, "head")
+            record_secret_key(transaction)
+
+
+def _verify_schema_revision(transaction: Transaction) -> None:
+    current_revision = MigrationContext.configure(transaction.connection).get_current_revision()
+    expected_revision = ScriptDirectory.from_config(_create_alembic_config()).get_current_head()
+    if current_revision != expected_revision:
+        raise ConfigurationError(
+            f"database schema revision is {current_revision}, expected {expected_revision}; "
+            "run `cauce migrate`"
+        )
+
+
+def open_database(settings: Settings, clock: Clock) -> Database:
+    """Return the database after checking its schema revision and its secret key."""
+    database = Database(settings, clock)
+    try:
+        with database.begin_read() as transaction:
+            _verify_schema_revision(transaction)
+            verify_secret_key(transaction)
+    except Exception:
+        database.close()
+        raise
+    return database

@@ -1,0 +1,16 @@
+"""Imports every module that defines a table, so that `metadata` is complete."""
+
+import cauce.attempts
+import cauce.auth.models
+import cauce.benefits.models
+import cauce.idempotency.models
+import cauce.ledger.models
+import cauce.outbox.models
+import cauce.partners.models
+import cauce.registration.models
+import cauce.secret_key
+import cauce.users.models
+import cauce.withdrawals.models  # noqa: F401
+from cauce.columns import metadata
+
+__all__ = ["metadata"]

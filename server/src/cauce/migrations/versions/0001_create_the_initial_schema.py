@@ -1,0 +1,275 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counters",
+        sa.Column("subject_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index("ix_attempt_counters_resets_at", "attempt_counters", ["resets_at"])
+
+    op.create_table(
+        "idempotency_records",
+        sa.Column("caller_id", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=36), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("movement_id", sa.String(length=32), nullable=True),
+        sa.Column("error_json", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "caller_id", "idempotency_key", name=op.f("pk_idempotency_records")
+        ),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("topic", sa.String(length=32), nullable=False),
+        sa.Column("encrypted_payload", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index("ix_outbox_messages_next_attempt_at", "outbox_messages", ["next_attempt_at"])
+
+    op.create_table(
+        "partners",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("api_key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
+        sa.UniqueConstraint("api_key_hash", name=op.f("uq_partners_api_key_hash")),
+        sa.UniqueConstraint("type", "name", name=op.f("uq_partners_type_name")),
+    )
+    op.create_table(
+        "roster_entries",
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("accepted", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("curp", name=op.f("pk_roster_entries")),
+    )
+    op.create_table(
+        "secret_key_fingerprints",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("fingerprint", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_secret_key_fingerprints")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("given_name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("verified_email", sa.Text(), nullable=True),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("pin_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("curp", name=op.f("uq_users_curp")),
+        sa.UniqueConstraint("username", name=op.f("uq_users_username")),
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("balance_cents", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.CheckConstraint("balance_cents >= 0", name=op.f("ck_accounts_balance_not_negative")),
+        sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_accounts_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+    )
+    op.create_table(
+        "consents",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("document", sa.String(length=32), nullable=False),
+        sa.Column("version", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("accepted_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_consents_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "document", "version", name=op.f("pk_consents")),
+    )
+    op.create_table(
+        "merchant_chains",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("min_purchase_cents", sa.BigInteger(), nullable=False),
+        sa.Column("max_withdraw_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["partners.id"], name=op.f("fk_merchant_chains_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_chains")),
+    )
+    op.create_table(
+        "registration_tokens",
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("verified_email", sa.Text(), nullable=True),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["curp"], ["roster_entries.curp"], name=op.f("fk_registration_tokens_curp")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_registration_tokens")),
+    )
+    op.create_index("ix_registration_tokens_expires_at", "registration_tokens", ["expires_at"])
+
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("access_token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("access_expires_at", sa.DateTime(), nullable=False),
+        sa.Column("refresh_token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("refresh_expires_at", sa.DateTime(), nullable=False),
+        sa.Column("pin_failure_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint("access_token_hash", name=op.f("uq_sessions_access_token_hash")),
+        sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_sessions_refresh_token_hash")),
+    )
+    op.create_index("ix_sessions_refresh_expires_at", "sessions", ["refresh_expires_at"])
+    op.create_index("ix_sessions_user_id", "sessions", ["user_id"])
+
+    op.create_table(
+        "verification_codes",
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["curp"], ["roster_entries.curp"], name=op.f("fk_verification_codes_curp")
+        ),
+        sa.PrimaryKeyConstraint("curp", "channel", name=op.f("pk_verification_codes")),
+    )
+    op.create_index("ix_verification_codes_expires_at", "verification_codes", ["expires_at"])
+
+    op.create_table(
+        "movements",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=False),
+        sa.Column("folio", sa.String(length=12), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("failure_reason", sa.String(length=32), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.CheckConstraint(
+            "amount_cents > 0 AND fee_cents >= 0", name=op.f("ck_movements_amounts_valid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_movements_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_movements")),
+        sa.UniqueConstraint("folio", name=op.f("uq_movements_folio")),
+    )
+    op.create_index(
+        "ix_movements_account_id_created_at_id_type",
+        "movements",
+        ["account_id", "created_at", "id", "type"],
+    )
+
+    op.create_table(
+        "benefit_deposits",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("program", sa.Text(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("program_key", sa.Text(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("available_at", sa.DateTime(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.Column("movement_id", sa.String(length=32), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_benefit_deposits_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_benefit_deposits_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_benefit_deposits")),
+        sa.UniqueConstraint(
+            "curp",
+            "program_key",
+            "period_key",
+            name=op.f("uq_benefit_deposits_curp_program_key_period_key"),
+        ),
+    )
+    op.create_table(
+        "holds",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_holds_amount_positive")),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_holds_account_id")),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_holds_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_holds")),
+    )
+    op.create_index(
+        "ix_holds_account_id_expires_at_amount_cents",
+        "holds",
+        ["account_id", "expires_at", "amount_cents"],
+    )
+    op.create_index("ix_holds_expires_at", "holds", ["expires_at"])
+
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("posting_id", sa.String(length=32), nullable=False),
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=True),
+        sa.Column("external_account", sa.Text(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.CheckConstraint(
+            "(account_id IS NULL) <> (external_account IS NULL)",
+            name=op.f("ck_ledger_entries_one_account"),
+        ),
+        sa.CheckConstraint("amount_cents <> 0", name=op.f("ck_ledger_entries_amount_not_zero")),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_ledger_entries_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_ledger_entries_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index("ix_ledger_entries_movement_id", "ledger_entries", ["movement_id"])
+
+    op.create_table(
+        "withdrawal_tokens",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("chain_id", sa.String(length=32), nullable=True),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_code", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chain_id"], ["merchant_chains.id"], name=op.f("fk_withdrawal_tokens_chain_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_withdrawal_tokens_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_withdrawal_tokens")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_withdrawal_tokens_code_hash")),
+    )

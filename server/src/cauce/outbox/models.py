@@ -1,0 +1,16 @@
+from sqlalchemy import Column, Integer, LargeBinary, Table
+
+from cauce.columns import ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
+
+# Undelivered messages only: delivery deletes the row.
+outbox_messages = Table(
+    "outbox_messages",
+    metadata,
+    Column("id", ID_TYPE, primary_key=True),
+    Column("topic", ENUM_TYPE, nullable=False),
+    Column("encrypted_payload", LargeBinary, nullable=False),
+    Column("failure_count", Integer, nullable=False),
+    Column("next_attempt_at", UtcDateTime, nullable=False, index=True),
+    Column("expires_at", UtcDateTime),
+    Column("created_at", UtcDateTime, nullable=False),
+)
