@@ -53,6 +53,18 @@ const NATIVE_IMPORTS = {
   message: 'Use the adapter from useAdapters() instead of a native module.',
 };
 
+const declareGlobals = names =>
+  Object.fromEntries(names.map(name => [name, 'readonly']));
+const BROWSER_GLOBALS = declareGlobals([
+  'CSSStyleSheet',
+  'MutationObserver',
+  'Node',
+  'crypto',
+  'getComputedStyle',
+  'localStorage',
+]);
+const NODE_GLOBALS = declareGlobals(['Buffer']);
+
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 
 module.exports = [
@@ -88,5 +100,18 @@ module.exports = [
     files: ['src/native/**/*.{js,jsx}', 'index.js'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+  },
+  {
+    files: ['dev/{browser,simulator}/**/*.{js,jsx}', 'e2e/**/*.js'],
+    languageOptions: { globals: BROWSER_GLOBALS },
+  },
+  {
+    files: ['dev/launcher/**/*.js', 'e2e/**/*.js', 'scripts/**/*.js'],
+    languageOptions: { globals: NODE_GLOBALS },
+  },
+  {
+    files: ['e2e/**/*.js'],
+    // Playwright reads a fixture's dependencies from its first parameter, even if empty.
+    rules: { 'no-empty-pattern': 'off' },
   },
 ];

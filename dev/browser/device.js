@@ -1,6 +1,20 @@
+import { toCanvas } from 'html-to-image';
+import jsQR from 'jsqr';
 import { createLocalStorageMap } from './localStorageMap';
 
 const COOKIE_MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
+
+const readQrCode = async () => {
+  const canvas = await toCanvas(document.body, { skipFonts: true });
+  const { data, width, height } = canvas
+    .getContext('2d')
+    .getImageData(0, 0, canvas.width, canvas.height);
+  const qrCode = jsQR(data, width, height);
+  if (!qrCode) {
+    throw new Error('The phone shows no QR code.');
+  }
+  return qrCode.data;
+};
 
 /** The controls of the simulated phone, for the simulator and for Playwright. */
 export const createDevice = ({ camera, network, permissions }) => {
@@ -17,10 +31,10 @@ export const createDevice = ({ camera, network, permissions }) => {
   };
 
   // react-native-web derives AppState from the document's visibility.
-  const setForeground = isForeground => {
+  const setAppState = appState => {
     Object.defineProperty(document, 'visibilityState', {
       configurable: true,
-      value: isForeground ? 'visible' : 'hidden',
+      value: appState === 'foreground' ? 'visible' : 'hidden',
     });
     document.dispatchEvent(new Event('visibilitychange'));
   };
@@ -32,8 +46,10 @@ export const createDevice = ({ camera, network, permissions }) => {
     permissions,
     getNetworkMode,
     setNetworkMode,
-    isForeground: () => document.visibilityState === 'visible',
-    setForeground,
+    getAppState: () =>
+      document.visibilityState === 'visible' ? 'foreground' : 'background',
+    setAppState,
+    readQrCode,
     restartApp: () => window.location.reload(),
     reinstallApp: () => {
       localStorage.clear();

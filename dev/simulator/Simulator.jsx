@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { createSimulatorClient } from './client';
+import CameraPanel from './panels/CameraPanel';
+import CashierPanel from './panels/CashierPanel';
+import ClockPanel from './panels/ClockPanel';
+import InstitutionPanel from './panels/InstitutionPanel';
+import MailboxPanel from './panels/MailboxPanel';
+import PhonePanel from './panels/PhonePanel';
+import SamplesPanel from './panels/SamplesPanel';
+import { usePolling } from './usePolling';
+
+const client = createSimulatorClient('/api');
+
+// Each panel receives { client, device, samples }.
+const COLUMNS = [
+  { SamplesPanel, InstitutionPanel, ClockPanel },
+  { MailboxPanel, CashierPanel, PhonePanel, CameraPanel },
+];
+
+const Simulator = () => {
+  const [device, setDevice] = useState(null);
+  const { data: samples, error } = usePolling(client.getSamples);
+
+  return (
+    <main>
+      <iframe
+        title="Phone"
+        src="./app.html"
+        onLoad={({ target }) => setDevice(target.contentWindow.device)}
+      />
+      <div className="panels">
+        <h1>Cauce simulator</h1>
+        {error && <p role="alert">The API is not responding: {error}</p>}
+        {samples &&
+          device &&
+          COLUMNS.map((panels, columnIndex) => (
+            <div className="column" key={columnIndex}>
+              {Object.entries(panels).map(([name, Panel]) => (
+                <Panel
+                  key={name}
+                  client={client}
+                  device={device}
+                  samples={samples}
+                />
+              ))}
+            </div>
+          ))}
+      </div>
+    </main>
+  );
+};
+
+export default Simulator;
