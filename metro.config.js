@@ -1,11 +1,27 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {
+  BUILD_VARIABLE_NAMES,
+  validateReleaseVariables,
+} = require('./src/native/buildVariables');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  // Babel inlines these values, so they are part of the transform cache key.
+  cacheVersion: JSON.stringify(
+    BUILD_VARIABLE_NAMES.map(name => process.env[name]),
+  ),
+  transformer: {
+    // Metro calls this for every bundle, including a fully cached one.
+    getTransformOptions: (entryFiles, options, getDependencies) => {
+      if (!options.dev) {
+        validateReleaseVariables(process.env);
+      }
+      return defaultConfig.transformer.getTransformOptions(
+        entryFiles,
+        options,
+        getDependencies,
+      );
+    },
+  },
+});
