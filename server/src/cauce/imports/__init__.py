@@ -1,0 +1,1 @@
+"""Imports of the CSV and XLSX files that institutions supply."""
