@@ -8,6 +8,7 @@ from contextlib import AbstractContextManager, contextmanager
 from functools import cache
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
+from pydantic import BaseModel
 from sqlalchemy import (
     URL,
     Connection,
@@ -28,6 +29,7 @@ from cauce.errors import CommittingError
 
 Arguments = ParamSpec("Arguments")
 Result = TypeVar("Result")
+Model = TypeVar("Model", bound=BaseModel)
 Parameters = Mapping[str, Any]
 
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
@@ -63,6 +65,19 @@ class Transaction:
         self, statement: Executable, parameters: Parameters | Sequence[Parameters] | None = None
     ) -> CursorResult[*tuple[Any, ...]]:
         return self.connection.execute(statement, parameters)
+
+    def fetch_models(
+        self, model: type[Model], statement: Executable, parameters: Parameters | None = None
+    ) -> list[Model]:
+        """Return one `model` per row; the statement's column names are the field names."""
+        result = self.execute(statement, parameters)
+        names = tuple(result.keys())
+        return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+
+    def find_model(
+        self, model: type[Model], statement: Executable, parameters: Parameters
+    ) -> Model | None:
+        return next(iter(self.fetch_models(model, statement, parameters)), None)
 
     def insert_if_absent(self, table: Table, values: Parameters) -> bool:
         """Insert a row, or return False if a unique constraint already has its key."""

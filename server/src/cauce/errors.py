@@ -52,6 +52,7 @@ class ErrorCode(StrEnum):
     DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
     DEPOSIT_EXPIRED = "deposit_expired", 409
 
+    PARTNER_NOT_ALLOWED = "partner_not_allowed", 403
     CHAIN_NOT_FOUND = "chain_not_found", 404
     CHAIN_LIMIT_EXCEEDED = "chain_limit_exceeded", 422
     MINIMUM_PURCHASE_NOT_MET = "minimum_purchase_not_met", 422

@@ -1,19 +1,17 @@
 """Base classes and field types of the HTTP API."""
 
-from typing import Annotated, Generic, Literal, TypeVar
+from typing import Annotated, Literal, Self
 
 from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, JsonValue, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from cauce.curp import parse_curp
-from cauce.errors import ErrorCode
+from cauce.errors import DomainError, ErrorCode
 
 # Far above any real amount, and low enough that sums stay exact in JavaScript.
 MAX_AMOUNT_CENTS = 10_000_000_000
 MAX_EMAIL_LENGTH = 254
-
-Item = TypeVar("Item")
 
 
 def parse_email(text: str) -> str:
@@ -45,10 +43,6 @@ class ApiModel(BaseModel):
     )
 
 
-class ItemList(ApiModel, Generic[Item]):
-    items: list[Item]
-
-
 class DebitBody(ApiModel):
     """Base of every request body that takes money out of an account."""
 
@@ -59,3 +53,7 @@ class ErrorBody(ApiModel):
     code: ErrorCode
     message: str
     details: dict[str, JsonValue]
+
+    @classmethod
+    def from_error(cls, error: DomainError) -> Self:
+        return cls(code=error.code, message=error.message, details=error.details)

@@ -1,0 +1,81 @@
+"""Assembles the HTTP application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from cauce.api.error_handlers import add_error_handlers
+from cauce.api.health import router as health_router
+from cauce.api.middleware import BodyLimitMiddleware, ResponseMiddleware
+from cauce.api.rate_limit import AddressRateLimiter
+from cauce.auth.router import router as auth_router
+from cauce.benefits.router import router as benefits_router
+from cauce.clock import Clock, SystemClock
+from cauce.config import Settings, load_settings
+from cauce.gateways import Gateways, create_gateways
+from cauce.idempotency.router import router as idempotency_router
+from cauce.ledger.router import router as ledger_router
+from cauce.logs import configure_logging
+from cauce.migrations.runner import open_database
+from cauce.partners.router import router as partners_router
+from cauce.registration.router import router as registration_router
+from cauce.users.router import router as users_router
+from cauce.withdrawals.router import router as withdrawals_router
+from cauce.worker import Worker
+from cauce.workflows.router import router as workflows_router
+
+# Routes are matched in order, so the most frequent come first.
+ROUTERS = (
+    ledger_router,
+    workflows_router,
+    withdrawals_router,
+    benefits_router,
+    auth_router,
+    idempotency_router,
+    partners_router,
+    users_router,
+    registration_router,
+    health_router,
+)
+
+
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    with closing(app.state.database):
+        async with app.state.worker.run_in_background():
+            yield
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is enough for the OpenAPI document."""
+    return FastAPI(
+        title="Cauce API",
+        version=version("cauce"),
+        # One flat list: `include_router` would match every request twice.
+        routes=[route for router in ROUTERS for route in router.routes],
+        lifespan=_run_lifespan,
+        openapi_url=None,
+        redirect_slashes=False,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+    )
+
+
+def create_app(settings: Settings, clock: Clock, gateways: Gateways) -> FastAPI:
+    """Return the application. Its lifespan runs the worker and closes the database."""
+    configure_logging()
+    app = create_api()
+    app.state.database = open_database(settings, clock)
+    app.state.worker = Worker(app.state.database, gateways)
+    app.state.rate_limiter = AddressRateLimiter(settings.anonymous_requests_per_minute, clock)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseMiddleware, clock=clock)
+    return app
+
+
+def create_app_from_environment() -> FastAPI:
+    """The factory that each uvicorn process calls."""
+    settings = load_settings()
+    return create_app(settings, SystemClock(), create_gateways(settings))

@@ -1,0 +1,92 @@
+"""Password hashing and the lockout that all password checks share.
+
+Argon2 is too slow for a transaction, so a check has two steps: `check_password` compares, and
+`require_valid_password` counts the attempt before it reveals the result. Concurrent guesses
+therefore learn no more than sequential ones.
+"""
+
+import asyncio
+import unicodedata
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from datetime import timedelta
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+from sqlalchemy import bindparam, select
+
+from cauce.attempts import AttemptLimit
+from cauce.database import Database, Transaction
+from cauce.errors import CommittingError, ErrorCode
+from cauce.users.models import users
+
+PASSWORD_LIMIT = AttemptLimit(
+    "password", max_count=5, window=timedelta(days=1), lockout=timedelta(minutes=15)
+)
+
+_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+_executor = ThreadPoolExecutor(2, "argon2")
+
+_SELECT_CREDENTIALS = select(users.c.password_hash, users.c.id).where(
+    users.c.username == bindparam("username")
+)
+
+
+@dataclass(frozen=True)
+class PasswordCheck:
+    username: str
+    # The stored hash that the password matched, or None if it matched nothing.
+    matched_hash: str | None
+
+
+def _normalize_password(password: str) -> str:
+    # Keyboards differ in whether they compose accented letters.
+    return unicodedata.normalize("NFKC", password)
+
+
+def compute_password_hash(password: str) -> str:
+    return _hasher.hash(_normalize_password(password))
+
+
+def _is_password_match(password_hash: str | None, password: str) -> bool:
+    if password_hash is None:
+        # An unknown username takes as long as a wrong password.
+        compute_password_hash(password)
+        return False
+    try:
+        return _hasher.verify(password_hash, _normalize_password(password))
+    except VerifyMismatchError:
+        return False
+
+
+def _find_password_hash(transaction: Transaction, username: str) -> str | None:
+    return transaction.execute(_SELECT_CREDENTIALS, {"username": username}).scalar()
+
+
+async def hash_password(password: str) -> str:
+    """Run `compute_password_hash` off the event loop."""
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(_executor, compute_password_hash, password)
+
+
+async def check_password(database: Database, username: str, password: str) -> PasswordCheck:
+    password_hash = await database.run_read_transaction(_find_password_hash, username)
+    loop = asyncio.get_running_loop()
+    is_match = await loop.run_in_executor(_executor, _is_password_match, password_hash, password)
+    return PasswordCheck(username, password_hash if is_match else None)
+
+
+def require_valid_password(transaction: Transaction, check: PasswordCheck) -> str:
+    """Return the user id, or raise. Unknown usernames lock too, so a lock reveals nothing."""
+    attempt = PASSWORD_LIMIT.count_attempt(transaction, check.username)
+    user = transaction.execute(_SELECT_CREDENTIALS, {"username": check.username}).first()
+    if attempt.is_allowed and user and user.password_hash == check.matched_hash:
+        PASSWORD_LIMIT.clear_attempts(transaction, check.username)
+        return str(user.id)
+    if attempt.is_last or not attempt.is_allowed:
+        raise CommittingError(
+            ErrorCode.ACCOUNT_LOCKED,
+            f"Password checks are locked after {PASSWORD_LIMIT.max_count} failures",
+            {"lockedUntil": attempt.resets_at},
+        )
+    raise CommittingError(ErrorCode.INVALID_CREDENTIALS, "username or password is incorrect")

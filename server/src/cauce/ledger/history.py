@@ -1,0 +1,131 @@
+"""Reads of movements, newest first."""
+
+from sqlalchemy import BigInteger, Executable, bindparam, case, cast, func, select, tuple_
+
+from cauce.columns import ID_TYPE, UtcDateTime
+from cauce.database import Parameters, Transaction
+from cauce.errors import DomainError, ErrorCode
+from cauce.ledger.filters import (
+    EARLIEST_TIME,
+    LATEST_TIME,
+    Cursor,
+    MovementFilter,
+    PeriodFilter,
+    encode_cursor,
+)
+from cauce.ledger.models import CREDIT_TYPES, FailureReason, MovementStatus, holds, movements
+from cauce.ledger.schemas import Movement, MovementPage, MovementSummary
+
+PAGE_SIZE = 20
+
+# A movement whose hold has expired reads as failed before the worker stores that.
+MOVEMENTS_WITH_HOLDS = movements.outerjoin(holds, holds.c.movement_id == movements.c.id)
+_IS_EXPIRED = holds.c.expires_at <= bindparam("now")
+CURRENT_STATUS = case((_IS_EXPIRED, MovementStatus.FAILED.value), else_=movements.c.status)
+CURRENT_FAILURE_REASON = case(
+    (_IS_EXPIRED, FailureReason.EXPIRED.value), else_=movements.c.failure_reason
+)
+
+_DIRECTION = case(
+    {credit.value: "in" for credit in CREDIT_TYPES}, value=movements.c.type, else_="out"
+)
+_IS_OWNED = movements.c.account_id == bindparam("account_id")
+_SELECT_MOVEMENTS = (
+    select(
+        movements.c.id,
+        movements.c.type,
+        _DIRECTION.label("direction"),
+        movements.c.amount_cents,
+        movements.c.fee_cents,
+        movements.c.counterparty,
+        movements.c.folio,
+        CURRENT_STATUS.label("status"),
+        CURRENT_FAILURE_REASON.label("failure_reason"),
+        movements.c.created_at,
+    )
+    .select_from(MOVEMENTS_WITH_HOLDS)
+    .where(_IS_OWNED)
+)
+_SELECT_MOVEMENT = _SELECT_MOVEMENTS.where(movements.c.id == bindparam("movement_id"))
+_SELECT_NEWEST = _SELECT_MOVEMENTS.order_by(
+    movements.c.created_at.desc(), movements.c.id.desc()
+).limit(bindparam("limit"))
+_SELECT_PAGE = _SELECT_NEWEST.where(
+    movements.c.created_at >= bindparam("start"),
+    tuple_(movements.c.created_at, movements.c.id)
+    < tuple_(bindparam("end", type_=UtcDateTime), bindparam("end_id", type_=ID_TYPE)),
+)
+_SELECT_PAGE_OF_TYPES = _SELECT_PAGE.where(movements.c.type.in_(bindparam("types", expanding=True)))
+_SUM_BY_TYPE = (
+    select(
+        movements.c.type,
+        cast(func.sum(movements.c.amount_cents + movements.c.fee_cents), BigInteger),
+    )
+    .where(
+        _IS_OWNED,
+        movements.c.created_at >= bindparam("start"),
+        movements.c.created_at < bindparam("end"),
+        movements.c.status == MovementStatus.COMPLETED.value,
+    )
+    .group_by(movements.c.type)
+)
+
+
+def _fetch_movements(
+    transaction: Transaction, statement: Executable, parameters: Parameters
+) -> list[Movement]:
+    return transaction.fetch_models(Movement, statement, {**parameters, "now": transaction.now})
+
+
+def get_movement(transaction: Transaction, account_id: str, movement_id: str) -> Movement:
+    parameters = {"account_id": account_id, "movement_id": movement_id}
+    matches = _fetch_movements(transaction, _SELECT_MOVEMENT, parameters)
+    if not matches:
+        raise DomainError(ErrorCode.NOT_FOUND, "Account has no movement with this id")
+    return matches[0]
+
+
+def list_recent_movements(transaction: Transaction, account_id: str, limit: int) -> list[Movement]:
+    return _fetch_movements(transaction, _SELECT_NEWEST, {"account_id": account_id, "limit": limit})
+
+
+def list_movements(
+    transaction: Transaction, account_id: str, filters: MovementFilter
+) -> MovementPage:
+    # No id sorts before "", so this position excludes the end instant itself.
+    period_end = Cursor(filters.end or LATEST_TIME, "")
+    end = min(period_end, filters.cursor or period_end)
+    items = _fetch_movements(
+        transaction,
+        _SELECT_PAGE_OF_TYPES if filters.types else _SELECT_PAGE,
+        {
+            "account_id": account_id,
+            "start": filters.start or EARLIEST_TIME,
+            "end": end.created_at,
+            "end_id": end.movement_id,
+            "types": list(filters.types),
+            "limit": PAGE_SIZE + 1,
+        },
+    )
+    if len(items) <= PAGE_SIZE:
+        return MovementPage(items=items, next_cursor=None)
+    last_item = items[PAGE_SIZE - 1]
+    next_cursor = encode_cursor(Cursor(last_item.created_at, last_item.id))
+    return MovementPage(items=items[:PAGE_SIZE], next_cursor=next_cursor)
+
+
+def summarize_movements(
+    transaction: Transaction, account_id: str, period: PeriodFilter
+) -> MovementSummary:
+    parameters = {
+        "account_id": account_id,
+        "start": period.start or EARLIEST_TIME,
+        "end": period.end or LATEST_TIME,
+    }
+    summary = MovementSummary(in_cents=0, out_cents=0)
+    for movement_type, total_cents in transaction.execute(_SUM_BY_TYPE, parameters):
+        if movement_type in CREDIT_TYPES:
+            summary.in_cents += total_cents
+        else:
+            summary.out_cents += total_cents
+    return summary

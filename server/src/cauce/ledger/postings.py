@@ -1,0 +1,104 @@
+"""Double-entry postings, and the movements that describe them to the holder."""
+
+import secrets
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import bindparam, insert, update
+
+from cauce.crypto import generate_id
+from cauce.database import Transaction
+from cauce.ledger.accounts import LockedAccount
+from cauce.ledger.models import MovementStatus, MovementType, accounts, ledger_entries, movements
+
+# Crockford's base 32, which has no letter that reads as a digit.
+FOLIO_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+
+_INSERT_ENTRY = insert(ledger_entries)
+_ADD_TO_BALANCE = (
+    update(accounts)
+    .where(accounts.c.id == bindparam("account_id"))
+    .values(balance_cents=accounts.c.balance_cents + bindparam("amount_cents"))
+)
+
+
+@dataclass(frozen=True)
+class NewMovement:
+    type: MovementType
+    amount_cents: int
+    counterparty: str
+    fee_cents: int = 0
+
+
+@dataclass(frozen=True)
+class Entry:
+    movement_id: str
+    # A holder's account, or the name of an external one such as "partner:<id>".
+    account: LockedAccount | str
+    # Positive adds to the account.
+    amount_cents: int
+
+
+def _generate_folio() -> str:
+    text = "".join(FOLIO_ALPHABET[byte % len(FOLIO_ALPHABET)] for byte in secrets.token_bytes(10))
+    return f"{text[:4]}-{text[4:8]}-{text[8:]}"
+
+
+def create_movement(
+    transaction: Transaction, account: LockedAccount, movement: NewMovement, status: MovementStatus
+) -> str:
+    movement_id = generate_id()
+    values = {
+        "id": movement_id,
+        "account_id": account.id,
+        "type": movement.type,
+        "amount_cents": movement.amount_cents,
+        "fee_cents": movement.fee_cents,
+        "counterparty": movement.counterparty,
+        "status": status,
+        "created_at": transaction.now,
+    }
+    while True:
+        if transaction.insert_if_absent(movements, values | {"folio": _generate_folio()}):
+            return movement_id
+
+
+def post_entries(transaction: Transaction, entries: Sequence[Entry]) -> None:
+    """Append one balanced posting. This is the only writer of balances."""
+    total_cents = sum(entry.amount_cents for entry in entries)
+    if total_cents != 0:
+        raise ValueError(f"entries must sum to 0, got {total_cents} cents")
+
+    posting_id = generate_id()
+    rows = [
+        {
+            "id": generate_id(),
+            "posting_id": posting_id,
+            "movement_id": entry.movement_id,
+            "account_id": None if isinstance(entry.account, str) else entry.account.id,
+            "external_account": entry.account if isinstance(entry.account, str) else None,
+            "amount_cents": entry.amount_cents,
+            "created_at": transaction.now,
+        }
+        for entry in entries
+    ]
+    transaction.execute(_INSERT_ENTRY, rows)
+    for entry in entries:
+        if isinstance(entry.account, LockedAccount):
+            change = {"account_id": entry.account.id, "amount_cents": entry.amount_cents}
+            transaction.execute(_ADD_TO_BALANCE, change)
+
+
+def post_credit(
+    transaction: Transaction, account: LockedAccount, movement: NewMovement, source_account: str
+) -> str:
+    """Credit `account` from an external account and return the completed movement's id."""
+    movement_id = create_movement(transaction, account, movement, MovementStatus.COMPLETED)
+    post_entries(
+        transaction,
+        [
+            Entry(movement_id, source_account, -movement.amount_cents),
+            Entry(movement_id, account, movement.amount_cents),
+        ],
+    )
+    return movement_id

@@ -1,0 +1,17 @@
+from datetime import date, datetime
+
+from cauce.schemas import ApiModel
+from cauce.users.models import UserStatus
+
+
+class User(ApiModel):
+    id: str
+    curp: str
+    full_name: str
+    given_name: str
+    birth_date: date
+    email: str | None
+    username: str
+    status: UserStatus
+    has_pin: bool
+    created_at: datetime
