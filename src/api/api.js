@@ -1,0 +1,37 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { sendAuthenticatedRequest, sendRequest } from './transport';
+
+/** The cached data that any money operation makes stale. */
+export const MONEY_TAGS = ['Home', 'Movements'];
+
+/**
+ * Each domain injects its endpoints. A query returns an axios request, with
+ * `isAnonymous: true` if it needs no session.
+ */
+export const api = createApi({
+  baseQuery: ({ isAnonymous, ...request }, { dispatch }) =>
+    dispatch(
+      isAnonymous ? sendRequest(request) : sendAuthenticatedRequest(request),
+    ),
+  tagTypes: MONEY_TAGS,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** The request of a money call, from the argument that useMoneyRequest passes. */
+export const createMoneyCall = (url, { idempotencyKey, ...data }) => ({
+  method: 'POST',
+  url,
+  headers: { 'Idempotency-Key': idempotencyKey },
+  data,
+});
+
+/** An `onQueryStarted` callback that runs `handler(data, lifecycleApi)` on success. */
+export const createSuccessHandler = handler => (_argument, lifecycleApi) =>
+  lifecycleApi.queryFulfilled.then(
+    ({ data, meta }) => handler(data, { ...lifecycleApi, meta }),
+    () => {},
+  );

@@ -1,0 +1,9 @@
+import { api } from './api';
+
+export const healthApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query({
+      query: () => ({ url: '/health', isAnonymous: true }),
+    }),
+  }),
+});

@@ -1,0 +1,30 @@
+import { tokenReceived } from '../store/offlineCacheSlice';
+import { api, createMoneyCall, createSuccessHandler, MONEY_TAGS } from './api';
+
+// The code is cached at once: the signal may be gone by the next request.
+const cacheToken = createSuccessHandler((token, { dispatch }) =>
+  dispatch(tokenReceived(token)),
+);
+
+export const withdrawalsApi = api.injectEndpoints({
+  endpoints: build => ({
+    getChains: build.query({
+      query: () => ({ url: '/chains' }),
+      transformResponse: ({ items }) => items,
+    }),
+    createWithdrawal: build.mutation({
+      query: call => createMoneyCall('/withdrawals', call),
+      onQueryStarted: cacheToken,
+    }),
+    cancelWithdrawal: build.mutation({
+      query: tokenId => ({
+        method: 'POST',
+        url: `/withdrawals/${tokenId}/cancel`,
+      }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+  }),
+});
+
+export const { useCancelWithdrawalMutation, useGetChainsQuery } =
+  withdrawalsApi;

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import AppText from './AppText';
+
+/** A label with its `value` text, or with `children` in place of the text. */
+const DetailRow = ({ label, value, children }) => (
+  <View accessible style={styles.row}>
+    <AppText color="textSecondary" variant="bodySmall">
+      {label}
+    </AppText>
+    {children ?? (
+      <AppText style={styles.value} variant="strong">
+        {value}
+      </AppText>
+    )}
+  </View>
+);
+
+export default DetailRow;
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import Notice from './Notice';
+import TextButton from './TextButton';
+
+/** Shows and announces an ApiError's sentence; nothing without an error. */
+const ErrorNotice = ({ error, title, onRetry }) => {
+  const { t } = useTranslation();
+  const message = useErrorMessage(error);
+  useAnnouncement(message && [title, message].filter(Boolean).join(' '));
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <Notice
+      action={
+        onRetry && (
+          <TextButton
+            color="primary"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+        )
+      }
+      icon="alert-circle"
+      message={message}
+      role="alert"
+      title={title}
+      tone="error"
+    />
+  );
+};
+
+export default ErrorNotice;

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { colors } from '../theme';
+
+const SIZE = 248;
+// Four modules of the smallest QR version, as the standard requires.
+const QUIET_ZONE = Math.ceil((SIZE / 21) * 4);
+
+const QrCode = ({ value, label }) => (
+  <View accessible aria-label={label} role="img">
+    <QRCode
+      backgroundColor={colors.qrBackground}
+      color={colors.qrModule}
+      ecl="Q"
+      quietZone={QUIET_ZONE}
+      size={SIZE}
+      value={value}
+    />
+  </View>
+);
+
+export default QrCode;

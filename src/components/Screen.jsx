@@ -1,0 +1,74 @@
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { colors, spacing } from '../theme';
+import FocusedStatusBar from './FocusedStatusBar';
+
+/**
+ * The frame of a screen: a header, scrolling content, and a footer that stays
+ * above the keyboard. Set `isScrollable={false}` when the child is a list.
+ */
+const Screen = ({
+  header,
+  footer,
+  onRefresh,
+  isScrollable = true,
+  isCentered = false,
+  hasDarkHeader = false,
+  contentStyle,
+  children,
+}) => {
+  const { bottom } = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <FocusedStatusBar isOnDark={hasDarkHeader} />
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            isCentered && styles.centered,
+            !footer && { paddingBottom: bottom + spacing.xxl },
+            contentStyle,
+          ]}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.page, flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  centered: { justifyContent: 'center' },
+  footer: {
+    backgroundColor: colors.card,
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { sendMoneyRequest } from '../store/moneyRequests';
+import {
+  selectCanMoveMoney,
+  selectMoneyRequest,
+} from '../store/moneyRequestSlice';
+
+/**
+ * Sends a money call exactly once. A refusal is returned in `error`; every
+ * other outcome, unknown ones included, is shown by useMoneyRequestOutcome.
+ *
+ * @param endpoint An RTK Query mutation whose query uses createMoneyCall.
+ */
+export const useMoneyRequest = endpoint => {
+  const dispatch = useDispatch();
+  const [error, setError] = useState();
+  const canSend = useSelector(selectCanMoveMoney);
+  const isSending = useSelector(
+    state => selectMoneyRequest(state)?.phase === 'sending',
+  );
+
+  const sendRequest = async body => {
+    setError(undefined);
+    const result = await dispatch(sendMoneyRequest(endpoint, body));
+    setError(result.error);
+    return result;
+  };
+
+  return {
+    canSend,
+    clearError: () => setError(undefined),
+    error,
+    isSending,
+    sendRequest,
+  };
+};

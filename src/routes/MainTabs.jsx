@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useMoneyRequestOutcome } from '../hooks/useMoneyRequestOutcome';
+import HomeScreen from '../screens/home/HomeScreen';
+import MovementsScreen from '../screens/movements/MovementsScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const MainTabs = () => {
+  // The tabs stay mounted under every other screen while the app is unlocked.
+  useMoneyRequestOutcome();
+
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Screen component={HomeScreen} name="Home" />
+      <Tab.Screen component={MovementsScreen} name="Movements" />
+      <Tab.Screen component={ProfileScreen} name="Profile" />
+    </Tab.Navigator>
+  );
+};
+
+export default MainTabs;
