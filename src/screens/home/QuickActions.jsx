@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import Touchable from '../../components/Touchable';
+import { spacing } from '../../theme';
+
+const QUICK_ACTIONS = [
+  {
+    labelKey: 'home.actions.withdraw',
+    icon: 'dollar-sign',
+    tone: 'teal',
+    route: 'StoreWithdrawal',
+  },
+];
+
+const QuickActions = ({ isDisabled }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card style={styles.grid}>
+      {QUICK_ACTIONS.map(({ labelKey, icon, tone, route }) => (
+        <Touchable
+          disabled={isDisabled}
+          key={route}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.action, isDisabled && styles.disabled]}
+        >
+          <IconTile icon={icon} size={48} tone={tone} />
+          <AppText align="center" variant="label">
+            {t(labelKey)}
+          </AppText>
+        </Touchable>
+      ))}
+    </Card>
+  );
+};
+
+export default QuickActions;
+
+const styles = StyleSheet.create({
+  grid: {
+    columnGap: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.sm,
+  },
+  action: { alignItems: 'center', flexGrow: 1, gap: 6, minWidth: '33%' },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+
+/** The refusal or cancellation of a request whose response was lost. */
+const FailedRequestScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const message = useErrorMessage(route.params.error);
+  useAnnouncement(`${t('moneyRequest.failedTitle')}. ${message}`);
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.goHome')}
+          onPress={() => navigation.popToTop()}
+        />
+      }
+      header={<ScreenHeader title={t('moneyRequest.failedHeader')} />}
+      isCentered
+    >
+      <EmptyState
+        icon="x"
+        message={message}
+        role="alert"
+        title={t('moneyRequest.failedTitle')}
+        tone="error"
+      />
+    </Screen>
+  );
+};
+
+export default FailedRequestScreen;

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import OfflineNotice from '../../components/OfflineNotice';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors } from '../../theme';
+
+/** Shown until useMoneyRequestOutcome learns the outcome and replaces it. */
+const PendingRequestScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  useAnnouncement(t('moneyRequest.pendingTitle'));
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.goHome')}
+          onPress={() => navigation.popToTop()}
+          variant="outline"
+        />
+      }
+      header={<ScreenHeader title={t('moneyRequest.pendingHeader')} />}
+      isCentered
+    >
+      <EmptyState
+        action={
+          <ActivityIndicator aria-hidden color={colors.pending} size="large" />
+        }
+        icon="clock"
+        message={t('moneyRequest.pendingMessage')}
+        title={t('moneyRequest.pendingTitle')}
+        tone="pending"
+      />
+      <OfflineNotice message={t('moneyRequest.pendingOffline')} />
+      <Notice
+        icon="shield"
+        message={t('moneyRequest.pendingAssurance')}
+        tone="navy"
+      />
+    </Screen>
+  );
+};
+
+export default PendingRequestScreen;

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import IconTile from '../../components/IconTile';
+import PinEntry from '../../components/PinEntry';
+import Screen from '../../components/Screen';
+import PinPage from './PinPage';
+import PinPasswordStep from './PinPasswordStep';
+import { usePinSetup } from './usePinSetup';
+
+const PinSetup = ({ header, onDone }) => {
+  const { t } = useTranslation();
+  const { error, errorMessage, hasPin, step, submitPassword, submitPin } =
+    usePinSetup();
+
+  if (step === 'saved') {
+    return (
+      <Screen
+        footer={<Button label={t('common.done')} onPress={onDone} />}
+        header={header}
+        isCentered
+      >
+        <EmptyState
+          icon="check"
+          message={t('pin.savedMessage')}
+          role="status"
+          title={t('pin.savedTitle')}
+          tone="success"
+        />
+      </Screen>
+    );
+  }
+  if (step === 'password') {
+    return (
+      <PinPasswordStep
+        error={error}
+        header={header}
+        onSubmit={submitPassword}
+      />
+    );
+  }
+  return (
+    <PinPage
+      header={header}
+      illustration={<IconTile icon="key" isRound size={72} />}
+      message={t('pin.createMessage')}
+      title={t(hasPin ? 'pin.replaceTitle' : 'pin.createTitle')}
+    >
+      <PinEntry
+        errorMessage={errorMessage}
+        onSubmit={submitPin}
+        prompt={t(step === 'choose' ? 'pin.choose' : 'pin.repeat')}
+      />
+    </PinPage>
+  );
+};
+
+export default PinSetup;
