@@ -9,19 +9,15 @@ const LISTENING_PATTERN = /^Listening on port (\d+)$/;
  * once it accepts connections. Port 0 selects a free port.
  */
 const startApi = async ({ dataDirectory, smtpPort, host, port, onLogLine }) => {
-  const api = startProcess(
-    PYTHON_PATH,
-    [
-      '-u',
-      '-m',
-      'dev.server',
-      `--data-directory=${dataDirectory}`,
-      `--smtp-port=${smtpPort}`,
-      `--host=${host}`,
-      `--port=${port}`,
-    ],
-    { stdio: ['ignore', 'pipe', 'pipe'] },
-  );
+  const api = startProcess(PYTHON_PATH, [
+    '-u',
+    '-m',
+    'dev.server',
+    `--data-directory=${dataDirectory}`,
+    `--smtp-port=${smtpPort}`,
+    `--host=${host}`,
+    `--port=${port}`,
+  ]);
 
   const listeningPort = await new Promise((resolve, reject) => {
     const handleLine = line => {

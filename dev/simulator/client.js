@@ -17,6 +17,9 @@ export const createSimulatorClient = apiUrl => {
       headers: { 'Content-Type': 'application/json', ...headers },
       body: body && JSON.stringify(body),
     });
+    if (response.status === 204) {
+      return undefined;
+    }
     if (!response.headers.get('Content-Type')?.includes('json')) {
       throw new Error(`${method} ${path} returned status ${response.status}.`);
     }

@@ -1,0 +1,1 @@
+"""Development entry point of the API: sample data, an adjustable clock and simulator routes."""
