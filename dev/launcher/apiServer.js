@@ -3,6 +3,7 @@ const { startProcess } = require('./childProcess');
 const { LOOPBACK_HOST, PYTHON_PATH } = require('./locations');
 
 const LISTENING_PATTERN = /^Listening on port (\d+)$/;
+const SIMULATOR_POLL_PATTERN = /"path": "\/simulator\/.*"status": 200/;
 
 /**
  * Migrates, seeds and serves the API with the simulator's routes, and resolves
@@ -24,7 +25,7 @@ const startApi = async ({ dataDirectory, smtpPort, host, port, onLogLine }) => {
       const match = LISTENING_PATTERN.exec(line);
       if (match) {
         resolve(match[1]);
-      } else {
+      } else if (!SIMULATOR_POLL_PATTERN.test(line)) {
         onLogLine(line);
       }
     };

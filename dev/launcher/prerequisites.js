@@ -3,7 +3,11 @@ const fs = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
 const { engines } = require('../../package.json');
-const { PROJECT_DIRECTORY, PYTHON_PATH } = require('./locations');
+const {
+  LOOPBACK_HOST,
+  PROJECT_DIRECTORY,
+  PYTHON_PATH,
+} = require('./locations');
 
 const SERVER_INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt -e server';
@@ -33,6 +37,12 @@ const checkServerPackages = () => {
     : `Python 3.11 or later is required. Install it, then run: ${SERVER_INSTALL_COMMAND}`;
 };
 
+// The preview and the simulator need the API on the loopback address too.
+const checkHost = host =>
+  [LOOPBACK_HOST, '0.0.0.0'].includes(host)
+    ? null
+    : `CAUCE_DEV_HOST must be ${LOOPBACK_HOST} or 0.0.0.0, not "${host}".`;
+
 const checkPort = ({ name, host, port }) =>
   new Promise(resolve => {
     const server = net.createServer();
@@ -49,10 +59,14 @@ const checkPort = ({ name, host, port }) =>
 /** Returns one line for each missing prerequisite or unusable address. */
 const listMissingPrerequisites = async addresses =>
   [
-    checkNode(),
-    checkAppPackages(),
-    checkServerPackages(),
-    ...(await Promise.all(addresses.map(checkPort))),
+    ...new Set([
+      checkNode(),
+      checkAppPackages(),
+      checkServerPackages(),
+      ...(await Promise.all(
+        addresses.map(address => checkHost(address.host) ?? checkPort(address)),
+      )),
+    ]),
   ].filter(Boolean);
 
 module.exports = { listMissingPrerequisites };

@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const { startApi } = require('./apiServer');
-const { startProcess } = require('./childProcess');
 const { DATA_DIRECTORY, LOOPBACK_HOST } = require('./locations');
+const { startMetro } = require('./metro');
 const { listMissingPrerequisites } = require('./prerequisites');
 const { startPreview } = require('./previewServer');
 
@@ -10,18 +10,6 @@ const API_ADDRESS = { name: 'API', host, port: 8000 };
 const METRO_ADDRESS = { name: 'Metro', host, port: 8081 };
 const PREVIEW_ADDRESS = { name: 'preview', host: LOOPBACK_HOST, port: 5173 };
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-
-const startMetro = () =>
-  startProcess(
-    'node_modules/.bin/react-native',
-    [
-      'start',
-      `--host=${METRO_ADDRESS.host}`,
-      `--port=${METRO_ADDRESS.port}`,
-      '--no-interactive',
-    ],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
 
 const printAddresses = previewUrl =>
   console.log(`
@@ -63,7 +51,7 @@ const runServices = async () => {
         onLogLine: line => console.log(`[api] ${line}`),
       }),
     );
-    const metro = trackService(startMetro());
+    const metro = trackService(await startMetro(METRO_ADDRESS));
     const preview = trackService(
       await startPreview({ apiUrl: api.url, port: PREVIEW_ADDRESS.port }),
     );

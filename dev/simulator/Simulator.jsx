@@ -13,8 +13,8 @@ const client = createSimulatorClient('/api');
 
 // Each panel receives { client, device, samples }.
 const COLUMNS = [
-  { SamplesPanel, InstitutionPanel, ClockPanel },
-  { MailboxPanel, CashierPanel, PhonePanel, CameraPanel },
+  { SamplesPanel, InstitutionPanel },
+  { MailboxPanel, CashierPanel, ClockPanel, PhonePanel, CameraPanel },
 ];
 
 const Simulator = () => {

@@ -157,3 +157,8 @@ button:hover {
   max-height: 260px;
   overflow-y: auto;
 }
+.values {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px 12px;
+}

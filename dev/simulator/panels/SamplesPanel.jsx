@@ -1,5 +1,12 @@
 import Panel from '../components/Panel';
 
+const Value = ({ label, value }) =>
+  value && (
+    <span>
+      {label} <code>{value}</code>
+    </span>
+  );
+
 const SamplesPanel = ({ samples }) => (
   <Panel title="Sample people">
     <ul>
@@ -7,21 +14,12 @@ const SamplesPanel = ({ samples }) => (
         <li key={curp}>
           <strong>{fullName}</strong>
           <p className="hint">{description}</p>
-          <p>
-            CURP <code>{curp}</code>
+          <p className="values">
+            <Value label="CURP" value={curp} />
+            <Value label="Username" value={login?.username} />
+            <Value label="Password" value={login?.password} />
+            <Value label="PIN" value={login?.pin} />
           </p>
-          {login && (
-            <p>
-              Username <code>{login.username}</code> Password{' '}
-              <code>{login.password}</code>
-              {login.pin && (
-                <>
-                  {' '}
-                  PIN <code>{login.pin}</code>
-                </>
-              )}
-            </p>
-          )}
         </li>
       ))}
     </ul>
