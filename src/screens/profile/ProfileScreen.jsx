@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import BrandPanel from '../../components/BrandPanel';
+import Button from '../../components/Button';
+import Gradient from '../../components/Gradient';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import Screen from '../../components/Screen';
+import SignOutSheet from '../../components/SignOutSheet';
+import { useAdapters } from '../../hooks/useAdapters';
+import { selectUser } from '../../store/sessionSlice';
+import { spacing } from '../../theme';
+import LegalDocumentRow from '../legal/LegalDocumentRow';
+import LanguageSheet, { LANGUAGE_NAMES } from './LanguageSheet';
+
+const ProfileScreen = ({ navigation }) => {
+  const { t, i18n } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { deviceInfo } = useAdapters();
+  const { fullName, givenName, username, hasPin } = useSelector(selectUser);
+  const [openSheet, setOpenSheet] = useState(null);
+  const handleSheetClose = () => setOpenSheet(null);
+
+  // The panel scrolls away for large text; the strip keeps the status bar legible.
+  const statusBarStrip = (
+    <View style={{ height: top }}>
+      <Gradient />
+    </View>
+  );
+
+  return (
+    <Screen hasDarkHeader header={statusBarStrip}>
+      <BrandPanel style={styles.panel}>
+        <Avatar isOnDark name={givenName} size={76} />
+        <AppText
+          align="center"
+          color="textOnDark"
+          role="heading"
+          style={styles.name}
+          variant="subtitle"
+        >
+          {fullName}
+        </AppText>
+        <AppText align="center" color="textOnDark" variant="bodySmall">
+          {t('profile.username', { username })}
+        </AppText>
+      </BrandPanel>
+      <ListGroup>
+        <ListRow
+          icon="user"
+          onPress={() => navigation.navigate('PersonalData')}
+          title={t('personalData.title')}
+        />
+        <ListRow
+          icon="key"
+          onPress={() => navigation.navigate('SetPin')}
+          title={t(hasPin ? 'profile.changePin' : 'profile.createPin')}
+          tone="navy"
+        />
+        <ListRow
+          icon="globe"
+          onPress={() => setOpenSheet('language')}
+          subtitle={LANGUAGE_NAMES[i18n.language]}
+          title={t('profile.language')}
+          tone="violet"
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="help-circle"
+          onPress={() => navigation.navigate('Help')}
+          title={t('help.title')}
+          tone="pending"
+        />
+        <LegalDocumentRow documentName="terms" />
+        <LegalDocumentRow documentName="privacy" />
+      </ListGroup>
+      <Button
+        label={t('signOut.label')}
+        onPress={() => setOpenSheet('signOut')}
+        variant="danger"
+      />
+      <AppText align="center" color="textSecondary" variant="caption">
+        {t('profile.version', { version: deviceInfo.getAppVersion() })}
+      </AppText>
+      {openSheet === 'language' && <LanguageSheet onClose={handleSheetClose} />}
+      {openSheet === 'signOut' && <SignOutSheet onClose={handleSheetClose} />}
+    </Screen>
+  );
+};
+
+export default ProfileScreen;
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'center',
+    borderRadius: 0,
+    margin: -spacing.lg,
+    marginBottom: spacing.xs,
+  },
+  name: { marginTop: spacing.sm },
+});

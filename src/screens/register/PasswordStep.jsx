@@ -1,0 +1,59 @@
+import { useRef } from 'react';
+import { Field, useForm } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+
+import AuthFormScreen from '../../components/AuthFormScreen';
+import PasswordField from '../../components/PasswordField';
+import PasswordStrength from '../../components/PasswordStrength';
+import { useValidator } from '../../hooks/useValidator';
+import { getPasswordErrorKey } from '../../utils/password';
+
+const getConfirmationErrorKey = (confirmation, { password }) =>
+  confirmation === password ? undefined : 'newPassword.errors.mismatch';
+
+const PasswordStep = screenProps => {
+  const { t } = useTranslation();
+  const form = useForm();
+  const confirmationRef = useRef(null);
+  const validatePassword = useValidator(getPasswordErrorKey);
+  const validateConfirmation = useValidator(getConfirmationErrorKey);
+
+  return (
+    <AuthFormScreen
+      message={t('register.password.message')}
+      submitLabel={t('register.password.submit')}
+      submitVariant="success"
+      title={t('register.password.title')}
+      {...screenProps}
+    >
+      <Field name="password" validate={validatePassword}>
+        {fieldProps => (
+          <>
+            <PasswordField
+              {...fieldProps}
+              autoComplete="new-password"
+              enterKeyHint="next"
+              label={t('common.password')}
+              onSubmitEditing={() => confirmationRef.current.focus()}
+              submitBehavior="submit"
+            />
+            <PasswordStrength password={fieldProps.input.value} />
+          </>
+        )}
+      </Field>
+      <Field name="passwordConfirmation" validate={validateConfirmation}>
+        {fieldProps => (
+          <PasswordField
+            {...fieldProps}
+            autoComplete="new-password"
+            label={t('newPassword.confirmationLabel')}
+            onSubmitEditing={form.submit}
+            ref={confirmationRef}
+          />
+        )}
+      </Field>
+    </AuthFormScreen>
+  );
+};
+
+export default PasswordStep;
