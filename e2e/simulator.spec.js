@@ -1,4 +1,4 @@
-import { expect, SMALL_CHAIN, test } from './support';
+import { expect, LARGE_CHAIN, Phone, SMALL_CHAIN, test } from './support';
 
 const getPanel = (page, name) => page.getByRole('region', { name });
 
@@ -144,6 +144,26 @@ test('redeems a store code as the cashier', async ({
   const code = await issueStoreCode(request, simulator, 50_000);
 
   await redeemTypedCode(page, code, '50');
+
+  await expect(getPanel(page, 'Cashier').getByRole('status')).toContainText(
+    'Hand over $500.00',
+  );
+});
+
+test("scans the phone's QR as the cashier", async ({ page, simulator }) => {
+  const holder = await simulator.createHolder({ balanceCents: 300_000 });
+  const frame = getPhoneFrame(page);
+  const phone = new Phone(frame);
+  await phone.signIn(holder);
+  await phone.pressButton('Retirar');
+  await frame.getByRole('radio', { name: LARGE_CHAIN }).click();
+  await phone.getField('Cantidad en pesos').fill('500');
+  await phone.pressButton('Continuar');
+  await phone.enterPin(holder.pin);
+  await expect(phone.getButton('Cancelar retiro')).toBeVisible();
+  await expect(phone.getButton('0')).toBeHidden();
+
+  await page.getByRole('button', { name: "Scan the phone's QR" }).click();
 
   await expect(getPanel(page, 'Cashier').getByRole('status')).toContainText(
     'Hand over $500.00',

@@ -4,7 +4,7 @@ import { startBackend } from './backend';
 import { Phone } from './Phone';
 import { createSimulator } from './simulator';
 
-export { expect };
+export { expect, Phone };
 export { LARGE_CHAIN, SMALL_CHAIN } from './simulator';
 
 export const test = baseTest.extend({
