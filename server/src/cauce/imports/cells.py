@@ -1,12 +1,14 @@
 """Parsers of text, CURP, e-mail and yes/no cells."""
 
 import re
+from functools import lru_cache
 
 from cauce.curp import parse_curp
 from cauce.schemas import parse_email
 from cauce.text import fold_text
 
 MAX_TEXT_LENGTH = 200
+PLAIN_EMAIL_PATTERN = re.compile(r"(?=.{1,64}@)([a-z0-9_-]+(?:\.[a-z0-9_-]+)*)@([a-z0-9.-]{1,64})")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 MOJIBAKE_PATTERN = re.compile(
     "|".join(
@@ -47,8 +49,16 @@ def parse_curp_cell(text: str) -> str:
         raise ValueError(f"is not a CURP: {error}") from error
 
 
+@lru_cache(maxsize=4_096)
+def _parse_email_domain(domain: str) -> str:
+    return parse_email(f"user@{domain}").removeprefix("user@")
+
+
 def parse_email_cell(text: str) -> str:
     try:
+        # Validating a domain costs more than the rest of a row, and a roster has few domains.
+        if match := PLAIN_EMAIL_PATTERN.fullmatch(text):
+            return f"{match[1]}@{_parse_email_domain(match[2])}"
         return parse_email(text)
     except ValueError as error:
         raise ValueError(

@@ -1,6 +1,8 @@
 """Errors of the file importers."""
 
+from bisect import insort
 from dataclasses import dataclass
+from operator import attrgetter
 
 from cauce.errors import CauceError
 
@@ -20,7 +22,7 @@ class ColumnError(ValueError):
         self.column_name = column_name
 
 
-@dataclass(frozen=True, order=True)
+@dataclass(frozen=True)
 class RowError:
     """`row_number` is the number that a spreadsheet program shows for the row."""
 
@@ -38,7 +40,8 @@ class RowErrorCollector:
 
     def add_error(self, error: RowError) -> None:
         self._error_count += 1
-        self._earliest_errors = sorted([*self._earliest_errors, error])[:MAX_REPORTED_ERRORS]
+        insort(self._earliest_errors, error, key=attrgetter("row_number"))
+        del self._earliest_errors[MAX_REPORTED_ERRORS:]
 
     def raise_if_any(self) -> None:
         if not self._error_count:

@@ -16,6 +16,8 @@ import openpyxl
 from cauce.imports.errors import ImportFileError
 
 MAX_FILE_MEGABYTES = 300
+# openpyxl streams the rows but holds this part in memory, at about five times its size.
+MAX_SHARED_STRINGS_MEGABYTES = 60
 HEADER_SEARCH_ROW_COUNT = 50
 # In order of precedence: any UTF-8 text also decodes as Windows-1252, to the wrong characters.
 ENCODINGS = ["utf_16", "utf_8", "cp1252"]
@@ -42,7 +44,7 @@ def open_tables(path: Path) -> Iterator[list[Table]]:
     """Yield every table that `path` may hold. The content decides the format, not the name."""
     if not path.is_file():
         raise ImportFileError(f"{path} does not exist or is not a regular file")
-    _check_size(path.stat().st_size, "the file")
+    _check_size("the file", path.stat().st_size, MAX_FILE_MEGABYTES)
     with path.open("rb") as file:
         signature = file.read(len(XLSX_SIGNATURE))
     if signature == XLS_SIGNATURE:
@@ -55,11 +57,11 @@ def open_tables(path: Path) -> Iterator[list[Table]]:
         yield [_open_csv_table(path, encoding, delimiter) for delimiter in DELIMITERS]
 
 
-def _check_size(byte_count: int, subject: str) -> None:
-    if byte_count > MAX_FILE_MEGABYTES * 1_000_000:
+def _check_size(subject: str, byte_count: int, max_megabytes: int) -> None:
+    if byte_count > max_megabytes * 1_000_000:
         raise ImportFileError(
-            f"{subject} has {byte_count:,} bytes and the limit is {MAX_FILE_MEGABYTES} MB; "
-            "split it into several files"
+            f"{subject} has {byte_count:,} bytes and the limit is {max_megabytes} MB; "
+            "split the rows into several files"
         )
 
 
@@ -124,13 +126,21 @@ def _translate_workbook_errors() -> Iterator[None]:
         ) from error
 
 
+def _check_workbook_size(path: Path) -> None:
+    with zipfile.ZipFile(path) as archive:
+        members = archive.infolist()
+    total_size = sum(member.file_size for member in members)
+    text_size = sum(member.file_size for member in members if "sharedStrings" in member.filename)
+    _check_size("the uncompressed workbook", total_size, MAX_FILE_MEGABYTES)
+    _check_size("the text of the workbook", text_size, MAX_SHARED_STRINGS_MEGABYTES)
+
+
 @contextmanager
 def _open_worksheets(path: Path) -> Iterator[list[Table]]:
+    # Given a path, openpyxl would refuse any extension but its own.
     with path.open("rb") as file:
         with _translate_workbook_errors():
-            with zipfile.ZipFile(file) as archive:
-                uncompressed_size = sum(member.file_size for member in archive.infolist())
-            _check_size(uncompressed_size, "the uncompressed workbook")
+            _check_workbook_size(path)
             workbook = openpyxl.load_workbook(file, read_only=True, data_only=True)
         with closing(workbook):
             yield [

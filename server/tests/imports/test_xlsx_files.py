@@ -1,0 +1,88 @@
+import zipfile
+from datetime import date
+
+import openpyxl
+import pytest
+
+from cauce.imports import sources
+from cauce.imports.deposits import DEPOSIT_IMPORTER
+from cauce.imports.errors import ImportFileError
+from cauce.imports.runner import import_file
+from tests.imports.files import CURP, DEPOSIT_CELLS, build_deposit_line, load_deposits
+
+HEADER = list(DEPOSIT_CELLS)
+
+
+def build_row(**cells):
+    return list((DEPOSIT_CELLS | cells).values())
+
+
+@pytest.fixture
+def import_sheets(database, file_path):
+    def write_and_import(hidden_title=None, **rows_by_title):
+        workbook = openpyxl.Workbook()
+        for title, rows in rows_by_title.items():
+            worksheet = workbook.create_sheet(title)
+            worksheet.sheet_state = "hidden" if title == hidden_title else "visible"
+            for row in rows:
+                worksheet.append(row)
+        workbook.save(file_path)
+        return import_file(database, DEPOSIT_IMPORTER, file_path)
+
+    return write_and_import
+
+
+def test_typed_cells_give_the_result_of_the_clean_file(import_sheets, import_deposits):
+    row = [CURP, "Pensión", "2027-01", 3000, date(2027, 1, 4)]
+    import_sheets(Notas=[["Instrucciones"]], Pagos=[["Pagos de enero"], [], HEADER, [], row])
+
+    assert import_deposits(build_deposit_line()).unchanged_count == 1
+
+
+def test_binary_rounding_error_does_not_change_an_amount(database, import_sheets):
+    import_sheets(Pagos=[HEADER, build_row(amount=9.700000000000001)])
+
+    assert load_deposits(database)[0].amount_cents == 970
+
+
+def test_date_cell_as_period_is_refused_with_its_sheet_row_number(import_sheets):
+    with pytest.raises(ImportFileError, match=r"row 4, column period: .* Excel converted"):
+        import_sheets(Pagos=[[], HEADER, [], build_row(period=date(2027, 1, 1))])
+
+
+def test_two_sheets_with_the_columns_are_refused(import_sheets):
+    with pytest.raises(ImportFileError, match="sheets 'Enero', 'Marzo' all have"):
+        import_sheets(Enero=[HEADER, build_row()], Marzo=[HEADER, build_row(period="2027-03")])
+
+
+def test_hidden_sheet_is_not_imported(database, import_sheets):
+    import_sheets(
+        hidden_title="Enero",
+        Enero=[HEADER, build_row()],
+        Marzo=[HEADER, build_row(period="2027-03")],
+    )
+
+    assert [deposit.period for deposit in load_deposits(database)] == ["2027-03"]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_cause"),
+    [(b"PK\x03\x04truncated", "not a readable XLSX"), (b"\xd0\xcf\x11\xe0\xa1\xb1", "is an XLS")],
+)
+def test_unreadable_workbook_is_refused(database, file_path, content, expected_cause):
+    file_path.write_bytes(content)
+
+    with pytest.raises(ImportFileError, match=expected_cause):
+        import_file(database, DEPOSIT_IMPORTER, file_path)
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_FILE_MEGABYTES", "MAX_SHARED_STRINGS_MEGABYTES"])
+def test_workbook_over_a_size_limit_when_uncompressed_is_refused(
+    database, file_path, monkeypatch, limit_name
+):
+    monkeypatch.setattr(sources, limit_name, 1)
+    with zipfile.ZipFile(file_path, "w", zipfile.ZIP_DEFLATED) as archive:
+        archive.writestr("xl/sharedStrings.xml", " " * 1_000_001)
+
+    with pytest.raises(ImportFileError, match="workbook has 1,000,001 bytes"):
+        import_file(database, DEPOSIT_IMPORTER, file_path)
