@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { Children } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScrollToError } from '../hooks/useScrollToError';
 import { selectIsOffline } from '../store/connectionSlice';
 import { spacing } from '../theme';
 import AppText from './AppText';
@@ -32,20 +33,15 @@ const AuthFormScreen = ({
   const form = useForm();
   const { submitting } = useFormState({ subscription: { submitting: true } });
   const isOffline = useSelector(selectIsOffline);
-  const scrollRef = useRef(null);
-  const bodyOffsetRef = useRef(0);
+  const { scrollRef, contentRef, bodyRef, createFieldRef, scrollToError } =
+    useScrollToError();
   const repeatsOfflineNotice = isOffline && error?.code === 'api_unreachable';
   // A step replaces another without a screen change for the reader to report.
   useAnnouncement(progress && `${t('wizard.progress', progress)}. ${title}`);
 
-  // A screen that is still mounted after submitting shows an error, which the
-  // keyboard or large text can hide.
   const handleSubmit = async () => {
     await form.submit();
-    scrollRef.current?.scrollTo({
-      y: bodyOffsetRef.current - spacing.sm,
-      animated: false,
-    });
+    scrollToError();
   };
 
   return (
@@ -61,27 +57,28 @@ const AuthFormScreen = ({
       header={<AuthHeader progress={progress} />}
       isScrollable={false}
     >
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        ref={scrollRef}
-      >
-        <View style={styles.heading}>
-          {illustration}
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{message}</AppText>
-        </View>
-        <View
-          onLayout={({ nativeEvent }) => {
-            bodyOffsetRef.current = nativeEvent.layout.y;
-          }}
-          style={styles.body}
-        >
-          <OfflineNotice message={t('wizard.offline')} />
-          {!repeatsOfflineNotice && <ErrorNotice error={error} />}
-          {children}
+      <ScrollView keyboardShouldPersistTaps="handled" ref={scrollRef}>
+        <View ref={contentRef} style={styles.content}>
+          <View style={styles.heading}>
+            {illustration}
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{message}</AppText>
+          </View>
+          <View ref={bodyRef} style={styles.body}>
+            <OfflineNotice message={t('wizard.offline')} />
+            {!repeatsOfflineNotice && <ErrorNotice error={error} />}
+            {Children.toArray(children).map(child => (
+              <View
+                key={child.key}
+                ref={createFieldRef(child.props.name ?? child.key)}
+                style={styles.body}
+              >
+                {child}
+              </View>
+            ))}
+          </View>
         </View>
       </ScrollView>
     </Screen>

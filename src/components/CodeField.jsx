@@ -6,6 +6,9 @@ import FieldError from './FieldError';
 import InputFrame from './InputFrame';
 import { getFieldError } from './TextField';
 
+// The largest scale at which eight boxes hold their digits on a 320-point screen.
+const MAX_DIGIT_SCALE = 1.6;
+
 /**
  * Digit boxes for `<Field component={CodeField}>`. One invisible input covers
  * them, so that paste, autofill and screen readers treat it as an ordinary field.
@@ -25,7 +28,9 @@ const CodeField = ({ input, meta, label, length, onSubmitEditing }) => {
         index < input.value.length && !errorMessage && styles.filledBox,
       ]}
     >
-      <AppText variant="subtitle">{input.value[index]}</AppText>
+      <AppText maxFontSizeMultiplier={MAX_DIGIT_SCALE} variant="subtitle">
+        {input.value[index]}
+      </AppText>
     </InputFrame>
   );
 

@@ -18,6 +18,8 @@ import TextField from './TextField';
 
 // Below this width, the icon and the counter would hide part of the CURP.
 const MIN_DECORATED_WIDTH = 385;
+// Above this text scale, a whole CURP needs a second line.
+const MAX_SINGLE_LINE_FONT_SCALE = 1.15;
 
 /** The `curp` field of the enclosing Form. Other props go to AuthFormScreen. */
 const CurpStep = ({ children, ...screenProps }) => {
@@ -58,10 +60,12 @@ const CurpStep = ({ children, ...screenProps }) => {
         inputStyle={styles.input}
         label={t('curp.label')}
         mask={CURP_MASK}
+        multiline={fontScale > MAX_SINGLE_LINE_FONT_SCALE}
         name="curp"
         onSubmitEditing={form.submit}
         parse={normalizeCurp}
         placeholder=""
+        submitBehavior="blurAndSubmit"
         validate={validateCurp}
         {...counterProps}
       />

@@ -31,7 +31,8 @@ const VerificationCodeStep = ({ delivery, onResend, ...screenProps }) => {
   const validateCode = useValidator(getCodeErrorKey);
   const { emailStatus, maskedEmail, requestedAtMs, isResend } = delivery;
   const isSent = emailStatus === 'sent';
-  const resentMessage = isSent && isResend && t('verification.resent');
+  const resentMessage =
+    isSent && isResend && !screenProps.error && t('verification.resent');
   useAnnouncement(resentMessage);
 
   return (

@@ -28,7 +28,7 @@ const RegisteredScreen = ({ navigation, route }) => {
       }
       header={<View style={{ height: top }} />}
     >
-      <View style={styles.heading}>
+      <View style={styles.heading} tabIndex={0}>
         <IconTile icon="check" isRound size={72} tone="success" />
         <AppText align="center" role="heading" variant="title">
           {t('register.success.title')}

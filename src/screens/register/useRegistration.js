@@ -68,8 +68,10 @@ export const useRegistration = onRegistered => {
       return goToStep('details');
     }
     // Coming back to an unchanged CURP must not replace the code in the mailbox.
+    const isCodeSent =
+      delivery?.curp === curp && delivery.emailStatus === 'sent';
     const failure =
-      delivery?.curp !== curp && (await requestCode(form, { isResend: false }));
+      !isCodeSent && (await requestCode(form, { isResend: false }));
     if (!failure) {
       return goToStep('code');
     }
