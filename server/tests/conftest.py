@@ -1,0 +1,65 @@
+import os
+from contextlib import closing
+
+import pytest
+
+from tests.support.databases import PostgresqlStorage, SqliteStorage
+from tests.support.factories import create_chain, create_holder
+from tests.support.server import Server, build_settings
+from tests.support.smtp_sink import SmtpSink
+
+
+@pytest.fixture(scope="session")
+def storage(tmp_path_factory):
+    """PostgreSQL when CAUCE_TEST_DATABASE_URL is set, and SQLite files otherwise."""
+    url = os.environ.get("CAUCE_TEST_DATABASE_URL")
+    with pytest.MonkeyPatch.context() as patch:
+        for name in [name for name in os.environ if name.startswith("CAUCE_")]:
+            patch.delenv(name)
+        with closing(
+            PostgresqlStorage(url) if url else SqliteStorage(tmp_path_factory.mktemp("databases"))
+        ) as storage:
+            yield storage
+
+
+@pytest.fixture
+def settings(storage):
+    return build_settings(storage.create_migrated_url())
+
+
+@pytest.fixture
+def server(settings):
+    with closing(Server(settings)) as server:
+        yield server
+
+
+@pytest.fixture
+def database(server):
+    return server.database
+
+
+@pytest.fixture
+def clock(server):
+    return server.clock
+
+
+@pytest.fixture
+def client(server):
+    return server.client
+
+
+@pytest.fixture
+def holder(server):
+    """A signed-in holder with a PIN and 3,000 pesos."""
+    return create_holder(server, balance_cents=300_000)
+
+
+@pytest.fixture
+def chain(server):
+    return create_chain(server)
+
+
+@pytest.fixture
+def smtp_sink():
+    with closing(SmtpSink()) as sink:
+        yield sink

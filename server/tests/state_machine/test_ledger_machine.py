@@ -1,0 +1,26 @@
+from hypothesis import HealthCheck, seed, settings
+from hypothesis.stateful import run_state_machine_as_test
+
+from tests.state_machine.benefit_rules import BenefitRules
+from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
+from tests.support.server import Server, build_settings
+
+SETTINGS = settings(
+    max_examples=25,
+    stateful_step_count=30,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
+
+
+class WalletMachine(BenefitRules, StoreWithdrawalRules):
+    """A new operation adds its rules class to these bases."""
+
+
+def test_any_sequence_of_operations_keeps_the_ledger_invariants(storage):
+    @seed(2027)
+    def create_machine():
+        return WalletMachine(Server(build_settings(storage.create_migrated_url())))
+
+    run_state_machine_as_test(create_machine, settings=SETTINGS)
