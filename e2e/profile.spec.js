@@ -6,13 +6,13 @@ const openProfile = async (phone, holder) => {
 };
 
 test("shows the holder's personal data", async ({ phone, simulator }) => {
-  const holder = await simulator.createHolder({ curp: 'VASE580314MJCRTL07' });
+  const holder = await simulator.createHolder({ curp: 'VASE580314MOCRTL07' });
   await openProfile(phone, holder);
   await phone.expectAccessible();
 
   await phone.pressButton('Mis datos');
 
-  await expect(phone.getText('VASE 580314 MJCRTL07')).toBeVisible();
+  await expect(phone.getText('VASE 580314 MOCRTL07')).toBeVisible();
   await expect(phone.getText('14 de marzo de 1958')).toBeVisible();
   await expect(phone.getText(holder.email)).toBeVisible();
 });
