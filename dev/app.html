@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* A phone draws no focus ring; the app colours the field's own border. */
+      input,
+      textarea,
+      [tabindex]:focus {
+        outline: none;
+      }
       /* A phone's scroll indicators take no width. */
       * {
         scrollbar-width: none;

@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Imitates the system's 200% text size with the app's cap:
- * size = max(original, min(2 x original, 44)). Icons keep their size, as on a phone.
+ * size = max(original, min(2 x original, 44)). Icons and tab labels keep their size, as on a phone.
  */
 export const installLargeText = () => {
   const MAX_FONT_SIZE = 44;
@@ -18,9 +18,9 @@ export const installLargeText = () => {
   const scaleElement = element => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const size = parseFloat(fontSize);
-    const scale = fontFamily.includes('Feather')
-      ? 1
-      : Math.max(1, Math.min(2, MAX_FONT_SIZE / size));
+    const isFixed =
+      fontFamily.includes('Feather') || element.closest('[role=tab]');
+    const scale = isFixed ? 1 : Math.max(1, Math.min(2, MAX_FONT_SIZE / size));
     element.style.setProperty('--large-font-size', `${size * scale}px`);
     element.style.setProperty(
       '--large-line-height',

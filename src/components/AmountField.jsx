@@ -113,7 +113,6 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     ...typography.display,
     color: colors.text,
-    outlineWidth: 0,
     padding: 0,
     width: '100%',
   },

@@ -65,7 +65,7 @@ export default BottomSheet;
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.backdrop, flex: 1 },
-  dismissArea: { flexGrow: 1, outlineWidth: 0 },
+  dismissArea: { flexGrow: 1 },
   sheet: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,

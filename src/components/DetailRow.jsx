@@ -6,11 +6,11 @@ import AppText from './AppText';
 /** A label with its `value` text, or with `children` in place of the text. */
 const DetailRow = ({ label, value, children }) => (
   <View accessible style={styles.row}>
-    <AppText color="textSecondary" variant="bodySmall">
+    <AppText color="textSecondary" style={styles.text} variant="bodySmall">
       {label}
     </AppText>
     {children ?? (
-      <AppText style={styles.value} variant="strong">
+      <AppText style={styles.text} variant="strong">
         {value}
       </AppText>
     )}
@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  value: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useRevealedMessage } from '../hooks/useRevealedMessage';
 import Notice from './Notice';
 import TextButton from './TextButton';
 
@@ -9,7 +9,9 @@ import TextButton from './TextButton';
 const ErrorNotice = ({ error, title, onRetry }) => {
   const { t } = useTranslation();
   const message = useErrorMessage(error);
-  useAnnouncement(message && [title, message].filter(Boolean).join(' '));
+  const viewRef = useRevealedMessage(
+    message && [title, message].filter(Boolean).join(' '),
+  );
 
   if (!message) {
     return null;
@@ -27,6 +29,7 @@ const ErrorNotice = ({ error, title, onRetry }) => {
       }
       icon="alert-circle"
       message={message}
+      ref={viewRef}
       role="alert"
       title={title}
       tone="error"

@@ -6,7 +6,8 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-const MIN_TEXT_WIDTH = 110;
+// On the narrowest phones this moves a wide `trailing` under the text.
+const MIN_TEXT_WIDTH = 120;
 
 /**
  * A row of a ListGroup. `trailing` replaces the chevron, and moves under the

@@ -10,10 +10,10 @@ const Notice = ({
   title,
   message,
   action,
-  role,
+  ...viewProps
 }) => (
   <View
-    role={role}
+    {...viewProps}
     style={[styles.notice, { backgroundColor: tones[tone].fill }]}
   >
     <Icon color={tones[tone].foreground} name={icon} />

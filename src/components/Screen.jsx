@@ -1,7 +1,6 @@
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors, spacing } from '../theme';
 import FocusedStatusBar from './FocusedStatusBar';
+import ScrollArea from './ScrollArea';
 
 /**
  * The frame of a screen: a header, scrolling content, and a footer that stays
@@ -33,18 +33,17 @@ const Screen = ({
       <FocusedStatusBar isOnDark={hasDarkHeader} />
       {header}
       {isScrollable ? (
-        <ScrollView
+        <ScrollArea
           contentContainerStyle={[
             styles.content,
             isCentered && styles.centered,
             !footer && { paddingBottom: bottom + spacing.xxl },
             contentStyle,
           ]}
-          keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}

@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     minHeight: sizes.control - 3,
     minWidth: 0,
-    outlineWidth: 0,
     paddingLeft: 0,
     paddingRight: spacing.sm,
   },

@@ -27,7 +27,7 @@ export const useRemainingSeconds = deadline => {
   const getServerTime = useServerClock();
   const isAppActive = useSelector(selectIsAppActive);
   const [, forceRender] = useReducer(tickCount => tickCount + 1, 0);
-  const remainingSeconds = Math.ceil(
+  const remainingSeconds = Math.round(
     getRemainingMs(deadline, getServerTime()) / 1000,
   );
   const isRunning = isAppActive && remainingSeconds > 0;

@@ -1,3 +1,4 @@
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { createInstance } from 'i18next';
 
 import { DATE_PATTERNS, formatDate } from '../utils/dates';
@@ -26,6 +27,14 @@ export const createI18n = language => {
   const { formatter } = i18n.services;
   formatter.add('money', formatMoney);
   formatter.add('shortMoney', formatShortMoney);
+  // A time to wait for is rounded up, so that it is never too early.
+  formatter.add('retryTime', value =>
+    formatDate(
+      roundToNearestMinutes(value, { roundingMethod: 'ceil' }),
+      'time',
+      language,
+    ),
+  );
   for (const patternName of Object.keys(DATE_PATTERNS)) {
     formatter.add(patternName, value =>
       formatDate(value, patternName, language),

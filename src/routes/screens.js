@@ -16,8 +16,16 @@ import {
 /** The screens that exist in each session status; the first one opens. */
 export const SCREENS_BY_SESSION_STATUS = {
   signedOut: { ...SIGNED_OUT_SCREENS, ...INFORMATION_SCREENS },
-  pinOffer: { PinOffer: PinOfferScreen, SetPin: SetPinScreen },
-  locked: { Unlock: UnlockScreen, SetPin: SetPinScreen },
+  pinOffer: {
+    PinOffer: PinOfferScreen,
+    SetPin: SetPinScreen,
+    ...INFORMATION_SCREENS,
+  },
+  locked: {
+    Unlock: UnlockScreen,
+    SetPin: SetPinScreen,
+    ...INFORMATION_SCREENS,
+  },
   unlocked: {
     Tabs: MainTabs,
     Collect: CollectScreen,

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { stateRestored } from './sessionSlice';
 
 // Smaller differences are network latency; ignoring them avoids re-renders.
-const CLOCK_OFFSET_TOLERANCE_MS = 1000;
+const CLOCK_OFFSET_TOLERANCE_MS = 500;
 
 export const connectionSlice = createSlice({
   name: 'connection',

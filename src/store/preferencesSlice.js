@@ -16,10 +16,9 @@ export const preferencesSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(stateRestored, (state, { payload }) => ({
-      ...state,
-      ...payload.preferences,
-    })),
+    builder.addCase(stateRestored, (state, { payload }) => {
+      Object.assign(state, payload.preferences);
+    }),
   selectors: {
     selectIsBalanceHidden: state => state.isBalanceHidden,
     selectLanguage: state => state.language,

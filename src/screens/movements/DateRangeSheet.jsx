@@ -69,7 +69,7 @@ const DateRangeSheet = ({ dayRange, onChange, onClose }) => {
           />
         ))}
       </ListGroup>
-      {editedBound && (
+      {editedBound ? (
         <DatePicker
           key={editedBound}
           label={t(`movements.dates.${editedBound}`)}
@@ -79,11 +79,12 @@ const DateRangeSheet = ({ dayRange, onChange, onClose }) => {
           onDismiss={() => setEditedBound(null)}
           value={draft[editedBound]}
         />
+      ) : (
+        <Button
+          label={t('movements.dates.apply')}
+          onPress={() => onChange(draft)}
+        />
       )}
-      <Button
-        label={t('movements.dates.apply')}
-        onPress={() => onChange(draft)}
-      />
     </BottomSheet>
   );
 };

@@ -16,7 +16,12 @@ const PinPage = ({ header, illustration, title, message, children }) => {
     >
       <View style={styles.introduction}>
         {illustration}
-        <AppText align="center" role="heading" variant="title">
+        <AppText
+          align="center"
+          role="heading"
+          style={styles.title}
+          variant="title"
+        >
           {title}
         </AppText>
         <AppText align="center" color="textSecondary">
@@ -32,6 +37,7 @@ export default PinPage;
 
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.card },
+  title: { marginTop: spacing.sm },
   introduction: {
     alignItems: 'center',
     flexGrow: 1,

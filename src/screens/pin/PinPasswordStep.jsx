@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Field, Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +7,11 @@ import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import PasswordField from '../../components/PasswordField';
 import Screen from '../../components/Screen';
+import TextButton from '../../components/TextButton';
 
 const PinPasswordStep = ({ header, error, onSubmit }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <Form onSubmit={onSubmit}>
@@ -38,6 +41,10 @@ const PinPasswordStep = ({ header, error, onSubmit }) => {
             }
           />
           <ErrorNotice error={error} />
+          <TextButton
+            label={t('pin.forgotPassword')}
+            onPress={() => navigation.navigate('Help')}
+          />
         </Screen>
       )}
     </Form>

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });
