@@ -15,7 +15,9 @@ def upgrade() -> None:
         sa.Column("resets_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_attempt_counters")),
     )
-    op.create_index("ix_attempt_counters_resets_at", "attempt_counters", ["resets_at"])
+    op.create_index(
+        op.f("ix_attempt_counters_resets_at"), "attempt_counters", ["resets_at"], unique=False
+    )
 
     op.create_table(
         "idempotency_records",
@@ -30,6 +32,7 @@ def upgrade() -> None:
             "caller_id", "idempotency_key", name=op.f("pk_idempotency_records")
         ),
     )
+
     op.create_table(
         "outbox_messages",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -41,7 +44,12 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
-    op.create_index("ix_outbox_messages_next_attempt_at", "outbox_messages", ["next_attempt_at"])
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
 
     op.create_table(
         "partners",
@@ -54,6 +62,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("api_key_hash", name=op.f("uq_partners_api_key_hash")),
         sa.UniqueConstraint("type", "name", name=op.f("uq_partners_type_name")),
     )
+
     op.create_table(
         "roster_entries",
         sa.Column("curp", sa.String(length=18), nullable=False),
@@ -63,12 +72,14 @@ def upgrade() -> None:
         sa.Column("accepted", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("curp", name=op.f("pk_roster_entries")),
     )
+
     op.create_table(
         "secret_key_fingerprints",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("fingerprint", sa.LargeBinary(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_secret_key_fingerprints")),
     )
+
     op.create_table(
         "users",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -88,6 +99,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("curp", name=op.f("uq_users_curp")),
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
+
     op.create_table(
         "accounts",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -97,6 +109,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_accounts_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
     )
+
     op.create_table(
         "consents",
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -106,6 +119,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_consents_user_id")),
         sa.PrimaryKeyConstraint("user_id", "document", "version", name=op.f("pk_consents")),
     )
+
     op.create_table(
         "merchant_chains",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -114,6 +128,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["id"], ["partners.id"], name=op.f("fk_merchant_chains_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_chains")),
     )
+
     op.create_table(
         "registration_tokens",
         sa.Column("token_hash", sa.LargeBinary(), nullable=False),
@@ -126,7 +141,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_registration_tokens")),
     )
-    op.create_index("ix_registration_tokens_expires_at", "registration_tokens", ["expires_at"])
+    op.create_index(
+        op.f("ix_registration_tokens_expires_at"),
+        "registration_tokens",
+        ["expires_at"],
+        unique=False,
+    )
 
     op.create_table(
         "sessions",
@@ -143,8 +163,10 @@ def upgrade() -> None:
         sa.UniqueConstraint("access_token_hash", name=op.f("uq_sessions_access_token_hash")),
         sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_sessions_refresh_token_hash")),
     )
-    op.create_index("ix_sessions_refresh_expires_at", "sessions", ["refresh_expires_at"])
-    op.create_index("ix_sessions_user_id", "sessions", ["user_id"])
+    op.create_index(
+        op.f("ix_sessions_refresh_expires_at"), "sessions", ["refresh_expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
 
     op.create_table(
         "verification_codes",
@@ -158,7 +180,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("curp", "channel", name=op.f("pk_verification_codes")),
     )
-    op.create_index("ix_verification_codes_expires_at", "verification_codes", ["expires_at"])
+    op.create_index(
+        op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
+    )
 
     op.create_table(
         "movements",
@@ -182,9 +206,10 @@ def upgrade() -> None:
         sa.UniqueConstraint("folio", name=op.f("uq_movements_folio")),
     )
     op.create_index(
-        "ix_movements_account_id_created_at_id_type",
+        op.f("ix_movements_account_id_created_at_id_type"),
         "movements",
         ["account_id", "created_at", "id", "type"],
+        unique=False,
     )
 
     op.create_table(
@@ -212,6 +237,7 @@ def upgrade() -> None:
             name=op.f("uq_benefit_deposits_curp_program_key_period_key"),
         ),
     )
+
     op.create_table(
         "holds",
         sa.Column("movement_id", sa.String(length=32), nullable=False),
@@ -226,11 +252,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_holds")),
     )
     op.create_index(
-        "ix_holds_account_id_expires_at_amount_cents",
+        op.f("ix_holds_account_id_expires_at_amount_cents"),
         "holds",
         ["account_id", "expires_at", "amount_cents"],
+        unique=False,
     )
-    op.create_index("ix_holds_expires_at", "holds", ["expires_at"])
+    op.create_index(op.f("ix_holds_expires_at"), "holds", ["expires_at"], unique=False)
 
     op.create_table(
         "ledger_entries",
@@ -254,7 +281,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
     )
-    op.create_index("ix_ledger_entries_movement_id", "ledger_entries", ["movement_id"])
+    op.create_index(
+        op.f("ix_ledger_entries_movement_id"), "ledger_entries", ["movement_id"], unique=False
+    )
 
     op.create_table(
         "withdrawal_tokens",
