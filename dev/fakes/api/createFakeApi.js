@@ -47,7 +47,7 @@ export const createFakeApi = () => {
     if (response === CONNECTION_LOST) {
       throw new TypeError('Failed to fetch');
     }
-    return new Response(response.body && JSON.stringify(response.body), {
+    return new global.Response(response.body && JSON.stringify(response.body), {
       status: response.status,
       headers: { 'X-Server-Time': String(Date.now() + state.clockOffsetMs) },
     });
