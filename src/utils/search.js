@@ -1,0 +1,13 @@
+const foldText = text =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** True if `text` contains every word of `query`, ignoring case and accents. */
+export const matchesSearch = (text, query) => {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/\s+/)
+    .every(word => foldedText.includes(word));
+};
