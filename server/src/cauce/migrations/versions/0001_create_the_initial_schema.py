@@ -20,6 +20,18 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "gift_card_brands",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("color", sa.String(length=7), nullable=False),
+        sa.Column("denominations_cents", sa.JSON(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gift_card_brands")),
+    )
+
+    op.create_table(
         "idempotency_records",
         sa.Column("caller_id", sa.String(length=32), nullable=False),
         sa.Column("idempotency_key", sa.String(length=36), nullable=False),
@@ -185,6 +197,22 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "cards",
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("pan_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_pan", sa.LargeBinary(), nullable=False),
+        sa.Column("last4", sa.String(length=4), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("lock_reason", sa.String(length=32), nullable=True),
+        sa.Column("reveal_count", sa.Integer(), nullable=False),
+        sa.Column("cvv_expires_at", sa.DateTime(), nullable=True),
+        sa.Column("cvv_failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_cards_account_id")),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("pan_hash", name=op.f("uq_cards_pan_hash")),
+    )
+
+    op.create_table(
         "movements",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("account_id", sa.String(length=32), nullable=False),
@@ -236,6 +264,52 @@ def upgrade() -> None:
             "period_key",
             name=op.f("uq_benefit_deposits_curp_program_key_period_key"),
         ),
+    )
+
+    op.create_table(
+        "card_authorizations",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("partner_id", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_card_authorizations_movement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_card_authorizations_partner_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_card_authorizations")),
+    )
+
+    op.create_table(
+        "gift_codes",
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("brand_id", sa.String(length=32), nullable=False),
+        sa.Column("denomination_cents", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_code", sa.LargeBinary(), nullable=False),
+        sa.Column("movement_id", sa.String(length=32), nullable=True),
+        sa.Column("account_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_gift_codes_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["gift_card_brands.id"], name=op.f("fk_gift_codes_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_gift_codes_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_gift_codes")),
+        sa.UniqueConstraint("movement_id", name=op.f("uq_gift_codes_movement_id")),
+    )
+    op.create_index(
+        op.f("ix_gift_codes_account_id_movement_id"),
+        "gift_codes",
+        ["account_id", "movement_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_gift_codes_brand_id_denomination_cents_movement_id"),
+        "gift_codes",
+        ["brand_id", "denomination_cents", "movement_id"],
+        unique=False,
     )
 
     op.create_table(
