@@ -12,12 +12,12 @@ PACKAGE_DIRECTORY = Path(cauce.__file__).parent
 LAYERS = [
     {"api", "app", "cli", "gateways", "migrations", "worker"},
     {"imports", "workflows"},
-    {"benefits", "registration", "withdrawals"},
+    {"benefits", "cards", "gift_cards", "registration", "withdrawals"},
     {"ledger"},
     {"auth", "notifications", "partners", "users"},
     {"idempotency", "outbox"},
     {"attempts", "clock", "columns", "config", "crypto", "curp", "database", "errors"}
-    | {"logs", "schemas", "secret_key", "text", "__init__"},
+    | {"batching", "logs", "schemas", "secret_key", "text", "__init__"},
 ]
 LAYER_INDEXES = {name: index for index, names in enumerate(LAYERS) for name in names}
 MODULES = {

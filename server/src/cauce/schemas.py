@@ -43,10 +43,12 @@ class ApiModel(BaseModel):
     )
 
 
-class DebitBody(ApiModel):
-    """Base of every request body that takes money out of an account."""
-
+class PinBody(ApiModel):
     pin: Pin
+
+
+class DebitBody(PinBody):
+    """Base of every request body that takes money out of an account."""
 
 
 class ErrorBody(ApiModel):

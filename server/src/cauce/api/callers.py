@@ -12,9 +12,11 @@ from fastapi.openapi.models import HTTPBearer
 from fastapi.security.base import SecurityBase
 from fastapi.security.utils import get_authorization_scheme_param
 
+from cauce.auth.pins import verify_pin
 from cauce.auth.sessions import authenticate_holder
 from cauce.database import Arguments, Database, Result, Transaction
 from cauce.errors import DomainError, ErrorCode
+from cauce.ledger.accounts import LockedAccount, lock_account
 
 
 class Caller:
@@ -46,6 +48,19 @@ class HolderCaller(Caller):
         **kwargs: Arguments.kwargs,
     ) -> Result:
         return await self.database.run_write_transaction(self._bind(function), *args, **kwargs)
+
+    async def run_with_pin(
+        self, pin: str, function: Callable[[Transaction, LockedAccount], Result]
+    ) -> Result:
+        """Run a request that needs the PIN and moves no money. It locks in a debit's order."""
+
+        def call_function(transaction: Transaction) -> Result:
+            session = authenticate_holder(transaction, self.token)
+            account = lock_account(transaction, session.user_id)
+            verify_pin(transaction, session, pin)
+            return function(transaction, account)
+
+        return await self.database.run_write_transaction(call_function)
 
     def _bind(
         self, function: Callable[Concatenate[Transaction, str, Arguments], Result]

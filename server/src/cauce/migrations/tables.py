@@ -3,6 +3,8 @@
 import cauce.attempts
 import cauce.auth.models
 import cauce.benefits.models
+import cauce.cards.models
+import cauce.gift_cards.models
 import cauce.idempotency.models
 import cauce.ledger.models
 import cauce.outbox.models
