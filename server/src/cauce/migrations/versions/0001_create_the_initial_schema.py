@@ -223,6 +223,7 @@ def upgrade() -> None:
         sa.Column("folio", sa.String(length=12), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("failure_reason", sa.String(length=32), nullable=True),
+        sa.Column("details", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.CheckConstraint(
             "amount_cents > 0 AND fee_cents >= 0", name=op.f("ck_movements_amounts_valid")
@@ -357,6 +358,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_movement_id"), "ledger_entries", ["movement_id"], unique=False
+    )
+
+    op.create_table(
+        "refunds",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("original_movement_id", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_refunds_movement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_movement_id"], ["movements.id"], name=op.f("fk_refunds_original_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_refunds")),
     )
 
     op.create_table(
