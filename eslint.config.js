@@ -2,8 +2,10 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const NATIVE_PACKAGES = [
   '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  'react-native-capture-protection',
   'react-native-device-info',
   'react-native-get-random-values',
   'react-native-keychain',

@@ -17,7 +17,13 @@ const readQrCode = async () => {
 };
 
 /** The controls of the simulated phone, for the simulator and for Playwright. */
-export const createDevice = ({ camera, network, permissions }) => {
+export const createDevice = ({
+  clipboard,
+  screenProtection,
+  camera,
+  network,
+  permissions,
+}) => {
   const settings = createLocalStorageMap('device');
 
   const getNetworkMode = () => settings.get('networkMode') ?? 'online';
@@ -45,6 +51,8 @@ export const createDevice = ({ camera, network, permissions }) => {
     camera,
     permissions,
     getNetworkMode,
+    clipboard,
+    screenProtection,
     setNetworkMode,
     getAppState: () =>
       document.visibilityState === 'visible' ? 'foreground' : 'background',

@@ -1,4 +1,5 @@
 import { createFakeCamera } from './camera';
+import { createFakeClipboard } from './clipboard';
 import { createFakeDeviceInfo } from './deviceInfo';
 import FakeDatePicker from './FakeDatePicker';
 import FakeLinearGradient from './FakeLinearGradient';
@@ -6,6 +7,7 @@ import { createFakeImageSharing } from './imageSharing';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
 import { createFakeRandomIds } from './randomIds';
+import { createFakeScreenProtection } from './screenProtection';
 import { createFakeStorage } from './storage';
 
 /**
@@ -22,6 +24,8 @@ export const createFakeAdapters = () => {
     deviceInfo: createFakeDeviceInfo(),
     randomIds: createFakeRandomIds(),
     permissions: createFakePermissions(),
+    clipboard: createFakeClipboard(),
+    screenProtection: createFakeScreenProtection(),
     camera,
     views: {
       CodeScanner,

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAvailableCents } from '../hooks/useAvailableCents';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { spacing } from '../theme';
-import { formatMoney } from '../utils/money';
 import AppText from './AppText';
 import BottomSheet from './BottomSheet';
+import DebitTerms from './DebitTerms';
 import PinEntry from './PinEntry';
 import TextButton from './TextButton';
 
-/** Shows a debit's terms and takes the PIN. Its props come from useDebit. */
+/** Names an operation and takes the PIN. Its props come from useDebit or usePinRequest. */
 const PinSheet = ({
-  debit,
+  operation,
   error,
   isSending,
   onClose,
@@ -20,33 +19,25 @@ const PinSheet = ({
   onSubmit,
 }) => {
   const { t } = useTranslation();
-  const availableCents = useAvailableCents();
   const errorMessage = useErrorMessage(error);
 
-  if (!debit) {
+  if (!operation) {
     return null;
   }
-  const { title, amountCents, feeCents = 0 } = debit;
-  const remainingCents = Math.max(0, availableCents - amountCents - feeCents);
 
   // A request that was sent cannot be taken back by closing the sheet.
   const handleClose = () => !isSending && onClose();
 
   return (
-    <BottomSheet label={title} onClose={handleClose}>
+    <BottomSheet label={operation.title} onClose={handleClose}>
       <View style={styles.terms}>
-        <AppText align="center" color="textSecondary" variant="bodySmall">
-          {title}
-        </AppText>
-        <AppText align="center" variant="amount">
-          {formatMoney(amountCents)}
-        </AppText>
-        <AppText align="center" color="textSecondary" variant="bodySmall">
-          {t(feeCents > 0 ? 'pin.termsWithFee' : 'pin.terms', {
-            feeCents,
-            remainingCents,
-          })}
-        </AppText>
+        {operation.amountCents ? (
+          <DebitTerms {...operation} />
+        ) : (
+          <AppText align="center" role="heading" variant="subtitle">
+            {operation.title}
+          </AppText>
+        )}
       </View>
       <PinEntry
         cornerAction={

@@ -1,4 +1,5 @@
 import { cacheStorage } from './cacheStorage';
+import { clipboard } from './clipboard';
 import CodeScanner from './CodeScanner';
 import DatePicker from './DatePicker';
 import { deviceInfo } from './deviceInfo';
@@ -7,17 +8,20 @@ import LinearGradient from './LinearGradient';
 import { network } from './network';
 import { permissions } from './permissions';
 import { randomIds } from './randomIds';
+import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
 
 export { config } from './config';
 
 export const adapters = {
   cacheStorage,
+  clipboard,
   deviceInfo,
   imageSharing,
   network,
   permissions,
   randomIds,
+  screenProtection,
   secureStorage,
   views: { CodeScanner, DatePicker, LinearGradient },
 };

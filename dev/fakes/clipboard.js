@@ -1,0 +1,11 @@
+export const createFakeClipboard = () => {
+  let copiedText = '';
+
+  return {
+    copyText: text => {
+      copiedText = text;
+    },
+
+    getText: () => copiedText,
+  };
+};
