@@ -117,6 +117,8 @@ def upgrade() -> None:
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("balance_cents", sa.BigInteger(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("limited_since", sa.DateTime(), nullable=True),
+        sa.Column("limited_until", sa.DateTime(), nullable=True),
         sa.CheckConstraint("balance_cents >= 0", name=op.f("ck_accounts_balance_not_negative")),
         sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_accounts_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
