@@ -12,7 +12,7 @@ PACKAGE_DIRECTORY = Path(cauce.__file__).parent
 LAYERS = [
     {"api", "app", "cli", "gateways", "migrations", "worker"},
     {"imports", "workflows"},
-    {"benefits", "cards", "gift_cards", "registration", "withdrawals"},
+    {"benefits", "cards", "gift_cards", "payments", "registration", "withdrawals"},
     {"ledger"},
     {"auth", "notifications", "partners", "users"},
     {"idempotency", "outbox"},

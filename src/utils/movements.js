@@ -8,6 +8,19 @@ export const MOVEMENT_TYPES = {
     tone: 'teal',
     category: 'withdrawals',
   },
+  atmWithdrawal: { icon: 'monitor', tone: 'teal', category: 'withdrawals' },
+  branchWithdrawal: { icon: 'home', tone: 'teal', category: 'withdrawals' },
+  storePayment: { icon: 'shopping-bag', tone: 'navy', category: 'payments' },
+  giftCard: { icon: 'gift', tone: 'error', category: 'payments' },
+  cardPurchase: { icon: 'credit-card', tone: 'navy', category: 'payments' },
+  refund: { icon: 'rotate-ccw', tone: 'success', category: 'payments' },
+  billPayment: { icon: 'zap', tone: 'pending', category: 'services' },
+  transferOut: { icon: 'send', tone: 'navy', category: 'transfers' },
+  transferIn: {
+    icon: 'arrow-down-left',
+    tone: 'success',
+    category: 'transfers',
+  },
 };
 
 /** A failed movement moved no money, so its amount has no sign. */

@@ -32,6 +32,9 @@ class ErrorCode(StrEnum):
     INVALID_VERIFICATION_CODE = "invalid_verification_code", 422
     VERIFICATION_ATTEMPTS_EXCEEDED = "verification_attempts_exceeded", 429
     INVALID_REGISTRATION_TOKEN = "invalid_registration_token", 422
+    CURP_NOT_REGISTERED = "curp_not_registered", 422
+    INVALID_RECOVERY_TOKEN = "invalid_recovery_token", 422
+    EMAIL_CHANGE_BLOCKED = "email_change_blocked", 409
 
     INVALID_CREDENTIALS = "invalid_credentials", 401
     ACCOUNT_LOCKED = "account_locked", 423
@@ -47,10 +50,22 @@ class ErrorCode(StrEnum):
 
     INSUFFICIENT_FUNDS = "insufficient_funds", 422
     ACCOUNT_FROZEN = "account_frozen", 409
+    RECOVERY_LIMIT_EXCEEDED = "recovery_limit_exceeded", 422
+    REFUND_EXCEEDS_CAPTURE = "refund_exceeds_capture", 422
 
     DEPOSIT_ALREADY_COLLECTED = "deposit_already_collected", 409
     DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
     DEPOSIT_EXPIRED = "deposit_expired", 409
+
+    GIFT_CARD_NOT_OFFERED = "gift_card_not_offered", 404
+    GIFT_CARD_SOLD_OUT = "gift_card_sold_out", 409
+
+    CARD_NOT_FOUND = "card_not_found", 404
+    CARD_LOCKED = "card_locked", 409
+    INVALID_CVV = "invalid_cvv", 422
+    INVALID_EXPIRY = "invalid_expiry", 422
+    AUTHORIZATION_NOT_PENDING = "authorization_not_pending", 409
+    CAPTURE_EXCEEDS_AUTHORIZATION = "capture_exceeds_authorization", 422
 
     PARTNER_NOT_ALLOWED = "partner_not_allowed", 403
     CHAIN_NOT_FOUND = "chain_not_found", 404
@@ -60,6 +75,22 @@ class ErrorCode(StrEnum):
     TOKEN_EXPIRED = "token_expired", 409
     TOKEN_CANCELLED = "token_cancelled", 409
     TOKEN_ALREADY_REDEEMED = "token_already_redeemed", 409
+    CURP_MISMATCH = "curp_mismatch", 422
+
+    ATM_SESSION_EXPIRED = "atm_session_expired", 409
+    ATM_SESSION_USED = "atm_session_used", 409
+    ATM_LIMIT_EXCEEDED = "atm_limit_exceeded", 422
+    ATM_AMOUNT_NOT_MULTIPLE = "atm_amount_not_multiple", 422
+    ATM_ORDER_NOT_AVAILABLE = "atm_order_not_available", 409
+    CAPTURE_EXCEEDS_HOLD = "capture_exceeds_hold", 422
+
+    UNSUPPORTED_SCAN_PAYLOAD = "unsupported_scan_payload", 422
+    INVALID_SCAN_PAYLOAD = "invalid_scan_payload", 422
+    UNSUPPORTED_CURRENCY = "unsupported_currency", 422
+    MERCHANT_NOT_PARTICIPATING = "merchant_not_participating", 422
+    STORE_QR_EXPIRED = "store_qr_expired", 409
+    STORE_QR_ALREADY_PAID = "store_qr_already_paid", 409
+    AMOUNT_MISMATCH = "amount_mismatch", 422
 
 
 class CauceError(Exception):

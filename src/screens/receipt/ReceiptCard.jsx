@@ -16,6 +16,7 @@ import {
   getMovementStatusKey,
   MOVEMENT_STATUSES,
 } from '../../utils/movements';
+import { getDetailRows } from './detailRows';
 import StatusDisc from './StatusDisc';
 
 const ReceiptCard = ({ movement }) => {
@@ -64,6 +65,13 @@ const ReceiptCard = ({ movement }) => {
           label={t(`receipt.counterparty.${direction}`, { context: type })}
           value={counterparty}
         />
+        {getDetailRows(movement).map(({ name, value }) => (
+          <DetailRow
+            key={name}
+            label={t(`receipt.details.${name}`, { context: type })}
+            value={value}
+          />
+        ))}
         <DetailRow label={t('receipt.fee')} value={formatMoney(feeCents)} />
         <DetailRow
           label={t('receipt.date')}

@@ -5,14 +5,7 @@ from sqlalchemy import BigInteger, Executable, bindparam, case, cast, func, sele
 from cauce.columns import ID_TYPE, UtcDateTime
 from cauce.database import Parameters, Transaction
 from cauce.errors import DomainError, ErrorCode
-from cauce.ledger.filters import (
-    EARLIEST_TIME,
-    LATEST_TIME,
-    Cursor,
-    MovementFilter,
-    PeriodFilter,
-    encode_cursor,
-)
+from cauce.ledger.filters import Cursor, MovementFilter, PeriodFilter, encode_cursor
 from cauce.ledger.models import CREDIT_TYPES, FailureReason, MovementStatus, holds, movements
 from cauce.ledger.schemas import Movement, MovementPage, MovementSummary
 
@@ -41,6 +34,7 @@ _SELECT_MOVEMENTS = (
         movements.c.folio,
         CURRENT_STATUS.label("status"),
         CURRENT_FAILURE_REASON.label("failure_reason"),
+        movements.c.details,
         movements.c.created_at,
     )
     .select_from(MOVEMENTS_WITH_HOLDS)
@@ -65,7 +59,9 @@ _SUM_BY_TYPE = (
         _IS_OWNED,
         movements.c.created_at >= bindparam("start"),
         movements.c.created_at < bindparam("end"),
-        movements.c.status == MovementStatus.COMPLETED.value,
+        # A reversed debit counts as money out, since its refunds count as money in.
+        movements.c.status != MovementStatus.PENDING.value,
+        movements.c.status != MovementStatus.FAILED.value,
     )
     .group_by(movements.c.type)
 )
@@ -93,14 +89,13 @@ def list_movements(
     transaction: Transaction, account_id: str, filters: MovementFilter
 ) -> MovementPage:
     # No id sorts before "", so this position excludes the end instant itself.
-    period_end = Cursor(filters.end or LATEST_TIME, "")
-    end = min(period_end, filters.cursor or period_end)
+    end = min(Cursor(filters.end, ""), filters.cursor)
     items = _fetch_movements(
         transaction,
         _SELECT_PAGE_OF_TYPES if filters.types else _SELECT_PAGE,
         {
             "account_id": account_id,
-            "start": filters.start or EARLIEST_TIME,
+            "start": filters.start,
             "end": end.created_at,
             "end_id": end.movement_id,
             "types": list(filters.types),
@@ -119,8 +114,8 @@ def summarize_movements(
 ) -> MovementSummary:
     parameters = {
         "account_id": account_id,
-        "start": period.start or EARLIEST_TIME,
-        "end": period.end or LATEST_TIME,
+        "start": period.start,
+        "end": period.end,
     }
     summary = MovementSummary(in_cents=0, out_cents=0)
     for movement_type, total_cents in transaction.execute(_SUM_BY_TYPE, parameters):

@@ -12,9 +12,14 @@ from cauce.ledger.accounts import (
     require_debit_allowed,
 )
 from cauce.ledger.models import FailureReason, MovementStatus, holds, movements
-from cauce.ledger.postings import Entry, NewMovement, create_movement, post_entries
+from cauce.ledger.postings import (
+    Entry,
+    NewMovement,
+    build_debit_entries,
+    create_movement,
+    post_entries,
+)
 
-FEE_ACCOUNT = "fees"
 EXPIRY_BATCH_SIZE = 100
 
 _IS_HOLD = (holds.c.movement_id == bindparam("movement_id")) & (
@@ -24,6 +29,15 @@ _IS_HOLD_EXPIRED = holds.c.expires_at <= bindparam("now")
 _INSERT_HOLD = insert(holds)
 _DELETE_ACTIVE_HOLD = delete(holds).where(_IS_HOLD, IS_HOLD_ACTIVE).returning(holds.c.amount_cents)
 _DELETE_EXPIRED_HOLD = delete(holds).where(_IS_HOLD, _IS_HOLD_EXPIRED)
+_CLEAR_EXPIRY = (
+    update(holds)
+    .where(
+        holds.c.movement_id == bindparam("hold_id"),
+        holds.c.account_id == bindparam("owner_id"),
+        IS_HOLD_ACTIVE,
+    )
+    .values(expires_at=None)
+)
 _SELECT_EXPIRED_HOLDS = (
     select(holds.c.movement_id, holds.c.account_id).where(_IS_HOLD_EXPIRED).limit(EXPIRY_BATCH_SIZE)
 )
@@ -69,13 +83,15 @@ def capture_hold(
     total_cents = amount_cents + fee_cents
     if total_cents > held_cents:
         raise ValueError(f"capture of {total_cents} cents exceeds the hold of {held_cents}")
-    entries = [
-        Entry(movement_id, account, -total_cents),
-        Entry(movement_id, destination_account, amount_cents),
-    ]
-    if fee_cents:
-        entries.append(Entry(movement_id, FEE_ACCOUNT, fee_cents))
-    post_entries(transaction, entries)
+    payment = Entry(movement_id, destination_account, amount_cents)
+    post_entries(transaction, build_debit_entries(account, payment, fee_cents))
+
+
+def clear_hold_expiry(transaction: Transaction, account: LockedAccount, movement_id: str) -> None:
+    """Make an active hold last until a capture or a release ends it."""
+    parameters = {"hold_id": movement_id, "owner_id": account.id, "now": transaction.now}
+    if not transaction.execute(_CLEAR_EXPIRY, parameters).rowcount:
+        raise ValueError(f"movement {movement_id} has no active hold on account {account.id}")
 
 
 def release_hold(

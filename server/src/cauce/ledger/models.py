@@ -1,6 +1,16 @@
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, CheckConstraint, Column, ForeignKey, Index, String, Table, Text
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    CheckConstraint,
+    Column,
+    ForeignKey,
+    Index,
+    String,
+    Table,
+    Text,
+)
 
 from cauce.columns import ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
 
@@ -37,6 +47,8 @@ class MovementStatus(StrEnum):
 class FailureReason(StrEnum):
     EXPIRED = "expired"
     CANCELLED = "cancelled"
+    DECLINED = "declined"
+    NOT_DISPENSED = "notDispensed"
 
 
 # A holder has one account, and the account's id is the user's id.
@@ -46,6 +58,9 @@ accounts = Table(
     Column("id", ID_TYPE, ForeignKey("users.id"), primary_key=True),
     Column("balance_cents", BigInteger, nullable=False),
     Column("status", ENUM_TYPE, nullable=False),
+    # The period of the limit that follows an e-mailed recovery.
+    Column("limited_since", UtcDateTime),
+    Column("limited_until", UtcDateTime),
     CheckConstraint("balance_cents >= 0", name="balance_not_negative"),
 )
 
@@ -61,6 +76,8 @@ movements = Table(
     Column("folio", String(12), nullable=False, unique=True),
     Column("status", ENUM_TYPE, nullable=False),
     Column("failure_reason", ENUM_TYPE),
+    # The fields of MovementDetails.
+    Column("details", JSON(none_as_null=True)),
     Column("created_at", UtcDateTime, nullable=False),
     CheckConstraint("amount_cents > 0 AND fee_cents >= 0", name="amounts_valid"),
     # The trailing type lets a filtered page skip rows without reading them.
@@ -93,4 +110,11 @@ holds = Table(
     Column("expires_at", UtcDateTime, index=True),
     CheckConstraint("amount_cents > 0", name="amount_positive"),
     Index(None, "account_id", "expires_at", "amount_cents"),
+)
+
+refunds = Table(
+    "refunds",
+    metadata,
+    Column("movement_id", ID_TYPE, ForeignKey("movements.id"), primary_key=True),
+    Column("original_movement_id", ID_TYPE, ForeignKey("movements.id"), nullable=False),
 )

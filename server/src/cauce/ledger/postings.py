@@ -8,11 +8,13 @@ from sqlalchemy import bindparam, insert, update
 
 from cauce.crypto import generate_id
 from cauce.database import Transaction
-from cauce.ledger.accounts import LockedAccount
+from cauce.ledger.accounts import LockedAccount, require_debit_allowed
+from cauce.ledger.details import MovementDetails
 from cauce.ledger.models import MovementStatus, MovementType, accounts, ledger_entries, movements
 
 # Crockford's base 32, which has no letter that reads as a digit.
 FOLIO_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+FEE_ACCOUNT = "fees"
 
 _INSERT_ENTRY = insert(ledger_entries)
 _ADD_TO_BALANCE = (
@@ -28,6 +30,7 @@ class NewMovement:
     amount_cents: int
     counterparty: str
     fee_cents: int = 0
+    details: MovementDetails | None = None
 
 
 @dataclass(frozen=True)
@@ -55,6 +58,7 @@ def create_movement(
         "amount_cents": movement.amount_cents,
         "fee_cents": movement.fee_cents,
         "counterparty": movement.counterparty,
+        "details": movement.details and movement.details.model_dump(by_alias=False),
         "status": status,
         "created_at": transaction.now,
     }
@@ -102,3 +106,25 @@ def post_credit(
         ],
     )
     return movement_id
+
+
+def post_debit(
+    transaction: Transaction,
+    account: LockedAccount,
+    movement: NewMovement,
+    destination_account: str,
+) -> str:
+    """Debit the amount and the fee at once, and return the completed movement's id."""
+    require_debit_allowed(transaction, account, movement.amount_cents + movement.fee_cents)
+    movement_id = create_movement(transaction, account, movement, MovementStatus.COMPLETED)
+    payment = Entry(movement_id, destination_account, movement.amount_cents)
+    post_entries(transaction, build_debit_entries(account, payment, movement.fee_cents))
+    return movement_id
+
+
+def build_debit_entries(account: LockedAccount, payment: Entry, fee_cents: int) -> list[Entry]:
+    """Return the posting in which `account` funds `payment` and the fee."""
+    entries = [Entry(payment.movement_id, account, -payment.amount_cents - fee_cents), payment]
+    if fee_cents:
+        entries.append(Entry(payment.movement_id, FEE_ACCOUNT, fee_cents))
+    return entries

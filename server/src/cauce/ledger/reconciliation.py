@@ -13,6 +13,7 @@ from cauce.ledger.models import (
     holds,
     ledger_entries,
     movements,
+    refunds,
 )
 
 _ENTRY_TOTAL = func.coalesce(func.sum(ledger_entries.c.amount_cents), 0)
@@ -32,6 +33,14 @@ _ACCOUNT_TOTALS = (
     .subquery()
 )
 _ACCOUNT_ENTRY_TOTAL = func.coalesce(_ACCOUNT_TOTALS.c.total_cents, 0)
+
+_REFUND_TOTALS = (
+    select(refunds.c.original_movement_id, func.sum(movements.c.amount_cents).label("total_cents"))
+    .join(movements, movements.c.id == refunds.c.movement_id)
+    .group_by(refunds.c.original_movement_id)
+    .subquery()
+)
+_REFUNDED_CENTS = func.coalesce(_REFUND_TOTALS.c.total_cents, 0)
 
 # Each message is formatted with the columns of its query.
 _CHECKS: dict[str, Executable] = {
@@ -59,6 +68,20 @@ _CHECKS: dict[str, Executable] = {
         )
         .group_by(movements.c.id)
         .having(_ENTRY_TOTAL != _EXPECTED_ENTRY_TOTAL)
+    ),
+    "movement {}: refunds total {} of its {} cents, and its status is {}": (
+        select(movements.c.id, _REFUNDED_CENTS, _MOVEMENT_TOTAL, movements.c.status)
+        .outerjoin(_REFUND_TOTALS, _REFUND_TOTALS.c.original_movement_id == movements.c.id)
+        .where(
+            case(
+                (movements.c.status == MovementStatus.REVERSED, _REFUNDED_CENTS != _MOVEMENT_TOTAL),
+                (
+                    movements.c.status == MovementStatus.COMPLETED,
+                    _REFUNDED_CENTS >= _MOVEMENT_TOTAL,
+                ),
+                else_=_REFUNDED_CENTS != 0,
+            )
+        )
     ),
     "account {}: movement {} holds {} cents, expected {}": (
         select(movements.c.account_id, movements.c.id, _MOVEMENT_HELD_CENTS, _EXPECTED_HELD_CENTS)

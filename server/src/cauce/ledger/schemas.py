@@ -1,6 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
+from cauce.ledger.details import MovementDetails, Omittable
 from cauce.ledger.models import FailureReason, MovementStatus, MovementType
 from cauce.schemas import ApiModel
 
@@ -21,6 +22,7 @@ class Movement(ApiModel):
     folio: str
     status: MovementStatus
     failure_reason: FailureReason | None
+    details: Omittable[MovementDetails] = None
     created_at: datetime
 
 
