@@ -9,6 +9,7 @@ def test_home_of_a_new_holder_is_empty(server):
 
     assert get_result(holder.get("/home")) == {
         "user": get_result(holder.get("/me")),
+        "account": {"status": "active", "recoveryLimit": None},
         "balance": {"balanceCents": 0, "availableCents": 0, "currency": "MXN"},
         "deposits": [],
         "nextDeposit": None,

@@ -8,6 +8,7 @@ export const user = {
   givenName: 'Rosa',
   birthDate: '1956-04-12',
   email: 'rosa@example.com',
+  verifiedEmail: 'rosa@example.com',
   username: 'rosa4821',
   status: 'active',
   hasPin: true,
@@ -69,6 +70,7 @@ export const token = {
 
 export const home = {
   user,
+  account: { status: 'active', recoveryLimit: null },
   balance: { balanceCents: 184850, availableCents: 184850, currency: 'MXN' },
   deposits: [deposit],
   nextDeposit: null,

@@ -6,7 +6,7 @@ from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, JsonValue, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from cauce.curp import parse_curp
+from cauce.curp import CURP_PATTERN, parse_curp
 from cauce.errors import DomainError, ErrorCode
 
 # Far above any real amount, and low enough that sums stay exact in JavaScript.
@@ -27,7 +27,15 @@ AmountCents = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT_CENTS)]
 ResourceId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 OpaqueToken = Annotated[str, StringConstraints(min_length=1, max_length=256)]
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
-Curp = Annotated[str, StringConstraints(max_length=64), AfterValidator(parse_curp)]
+Curp = Annotated[
+    str,
+    StringConstraints(max_length=64),
+    AfterValidator(parse_curp),
+    Field(
+        description="Lower case, spaces and hyphens are normalized before the pattern applies.",
+        json_schema_extra={"pattern": f"^{CURP_PATTERN.pattern}$"},
+    ),
+]
 Email = Annotated[str, StringConstraints(max_length=MAX_EMAIL_LENGTH), AfterValidator(parse_email)]
 Language = Literal["es", "en"]
 

@@ -20,6 +20,7 @@ def test_me_returns_the_user(holder):
         "givenName": "María",
         "birthDate": "1955-01-01",
         "email": "maria@example.com",
+        "verifiedEmail": "maria@example.com",
         "username": holder.username,
         "status": "active",
         "hasPin": True,

@@ -2,12 +2,14 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy import BigInteger, bindparam, cast, func, insert, or_, select
 
 from cauce.database import Transaction
 from cauce.errors import DomainError, ErrorCode
 from cauce.ledger.models import AccountStatus, accounts, holds
+from cauce.ledger.recovery_limit import is_limit_active, require_within_recovery_limit
 from cauce.ledger.schemas import Balance
 
 # A hold ends by its timestamp, whether or not the worker has deleted it.
@@ -19,7 +21,11 @@ HELD_CENTS = (
 )
 
 _IS_ACCOUNT = accounts.c.id == bindparam("account_id")
-_LOCK_ACCOUNT = select(accounts.c.status).where(_IS_ACCOUNT).with_for_update(key_share=True)
+_LOCK_ACCOUNT = (
+    select(accounts.c.status, accounts.c.limited_until)
+    .where(_IS_ACCOUNT)
+    .with_for_update(key_share=True)
+)
 _SELECT_BALANCE = select(accounts.c.balance_cents, HELD_CENTS).where(_IS_ACCOUNT)
 
 
@@ -29,6 +35,7 @@ class LockedAccount:
 
     id: str
     status: AccountStatus
+    limited_until: datetime | None
 
 
 def create_account(transaction: Transaction, user_id: str) -> None:
@@ -40,8 +47,10 @@ def lock_accounts(transaction: Transaction, account_ids: Iterable[str]) -> dict[
     """Lock in id order, which rules out deadlocks, and only then read the clock."""
     locked_accounts = {}
     for account_id in sorted(set(account_ids)):
-        status = transaction.execute(_LOCK_ACCOUNT, {"account_id": account_id}).scalar_one()
-        locked_accounts[account_id] = LockedAccount(account_id, AccountStatus(status))
+        status, limited_until = transaction.execute(_LOCK_ACCOUNT, {"account_id": account_id}).one()
+        locked_accounts[account_id] = LockedAccount(
+            account_id, AccountStatus(status), limited_until
+        )
     transaction.refresh_time()
     return locked_accounts
 
@@ -75,3 +84,5 @@ def require_debit_allowed(
             f"Debit of {amount_cents} cents exceeds the available {available_cents}",
             {"availableCents": available_cents},
         )
+    if is_limit_active(transaction, account.limited_until):
+        require_within_recovery_limit(transaction, account.id, amount_cents)

@@ -11,6 +11,8 @@ class User(ApiModel):
     given_name: str
     birth_date: date
     email: str | None
+    # Recovery codes and security notices go only here.
+    verified_email: str | None
     username: str
     status: UserStatus
     has_pin: bool

@@ -22,6 +22,7 @@ _SELECT_USER = select(
     users.c.given_name,
     users.c.birth_date,
     users.c.email,
+    users.c.verified_email,
     users.c.username,
     users.c.status,
     users.c.pin_hash.is_not(None).label("has_pin"),

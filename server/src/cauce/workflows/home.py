@@ -5,6 +5,7 @@ from cauce.benefits.service import list_uncollected_deposits
 from cauce.database import Transaction
 from cauce.ledger.accounts import get_balance
 from cauce.ledger.history import list_recent_movements
+from cauce.ledger.recovery_limit import AccountState, get_account_state
 from cauce.ledger.schemas import Balance, Movement
 from cauce.schemas import ApiModel
 from cauce.users.schemas import User
@@ -17,6 +18,7 @@ RECENT_MOVEMENT_COUNT = 5
 
 class Home(ApiModel):
     user: User
+    account: AccountState
     balance: Balance
     deposits: list[Deposit]
     next_deposit: Deposit | None
@@ -29,6 +31,7 @@ def get_home(transaction: Transaction, user_id: str) -> Home:
     future_deposits = (deposit for deposit in deposits if deposit.available_at > transaction.now)
     return Home(
         user=get_user(transaction, user_id),
+        account=get_account_state(transaction, user_id),
         balance=get_balance(transaction, user_id),
         deposits=[deposit for deposit in deposits if deposit.available_at <= transaction.now],
         next_deposit=next(future_deposits, None),
