@@ -113,6 +113,19 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "verification_codes",
+        sa.Column("curp", sa.String(length=18), nullable=False),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("curp", "channel", name=op.f("pk_verification_codes")),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
+    )
+
+    op.create_table(
         "accounts",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("balance_cents", sa.BigInteger(), nullable=False),
@@ -135,12 +148,32 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "known_devices",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("device_hash", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_known_devices_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "device_hash", name=op.f("pk_known_devices")),
+    )
+
+    op.create_table(
         "merchant_chains",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("min_purchase_cents", sa.BigInteger(), nullable=False),
         sa.Column("max_withdraw_cents", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["partners.id"], name=op.f("fk_merchant_chains_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_chains")),
+    )
+
+    op.create_table(
+        "recovery_tokens",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("is_emailed", sa.Boolean(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_recovery_tokens_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "is_emailed", name=op.f("pk_recovery_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_recovery_tokens_token_hash")),
     )
 
     op.create_table(
@@ -171,6 +204,8 @@ def upgrade() -> None:
         sa.Column("refresh_token_hash", sa.LargeBinary(), nullable=False),
         sa.Column("refresh_expires_at", sa.DateTime(), nullable=False),
         sa.Column("pin_failure_count", sa.Integer(), nullable=False),
+        sa.Column("device_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
@@ -181,22 +216,6 @@ def upgrade() -> None:
         op.f("ix_sessions_refresh_expires_at"), "sessions", ["refresh_expires_at"], unique=False
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
-
-    op.create_table(
-        "verification_codes",
-        sa.Column("curp", sa.String(length=18), nullable=False),
-        sa.Column("channel", sa.String(length=32), nullable=False),
-        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=True),
-        sa.Column("expires_at", sa.DateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["curp"], ["roster_entries.curp"], name=op.f("fk_verification_codes_curp")
-        ),
-        sa.PrimaryKeyConstraint("curp", "channel", name=op.f("pk_verification_codes")),
-    )
-    op.create_index(
-        op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
-    )
 
     op.create_table(
         "cards",
