@@ -39,6 +39,13 @@ def database(server):
 
 
 @pytest.fixture
+def sqlite_engine(database):
+    if database.engine.dialect.name != "sqlite":
+        pytest.skip("specific to SQLite")
+    return database.engine
+
+
+@pytest.fixture
 def clock(server):
     return server.clock
 

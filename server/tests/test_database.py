@@ -15,13 +15,6 @@ from tests.support.factories import create_deposit, create_roster_entry, credit_
 from tests.support.registration import register, request_registration_token, sign_in
 
 
-@pytest.fixture
-def sqlite_engine(database):
-    if database.engine.dialect.name != "sqlite":
-        pytest.skip("specific to SQLite")
-    return database.engine
-
-
 def test_migrations_create_the_tables_of_the_models(database):
     with database.begin_read() as transaction:
         assert compare_metadata(MigrationContext.configure(transaction.connection), metadata) == []

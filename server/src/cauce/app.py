@@ -1,5 +1,6 @@
 """Assembles the HTTP application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from importlib.metadata import version
@@ -25,6 +26,8 @@ from cauce.users.router import router as users_router
 from cauce.withdrawals.router import router as withdrawals_router
 from cauce.worker import Worker
 from cauce.workflows.router import router as workflows_router
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 # Routes are matched in order, so the most frequent come first.
 ROUTERS = (
@@ -78,4 +81,8 @@ def create_app(settings: Settings, clock: Clock, gateways: Gateways) -> FastAPI:
 def create_app_from_environment() -> FastAPI:
     """The factory that each uvicorn process calls."""
     settings = load_settings()
-    return create_app(settings, SystemClock(), create_gateways(settings))
+    app = create_app(settings, SystemClock(), create_gateways(settings))
+    # With the defaults, full collections rescan every imported module and pause all requests.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

@@ -31,7 +31,7 @@ class Settings(BaseSettings):
     def validate_database_url(cls, value: str) -> str:
         try:
             url = make_url(value)
-        except ArgumentError:
+        except (ArgumentError, ValueError):
             raise ValueError("not a database URL") from None
         is_sqlite_file = url.drivername == "sqlite" and url.database not in (None, "", ":memory:")
         if not is_sqlite_file and url.drivername not in ("postgresql", "postgresql+psycopg"):

@@ -1,14 +1,13 @@
 """Engines, transactions and the threads that run them."""
 
-import asyncio
 import sqlite3
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import contextmanager
 from functools import cache
+from types import GenericAlias
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     URL,
     Connection,
@@ -21,7 +20,9 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.dialects import postgresql, sqlite
+from sqlalchemy.exc import SQLAlchemyError
 
+from cauce.batching import BatchAbortedError, BatchExecutor
 from cauce.clock import Clock
 from cauce.config import Settings
 from cauce.crypto import Keyring
@@ -33,7 +34,7 @@ Model = TypeVar("Model", bound=BaseModel)
 Parameters = Mapping[str, Any]
 
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
-SQLITE_READ_THREAD_COUNT = 2
+SQLITE_BATCH_SIZE = 64
 POSTGRESQL_THREAD_COUNT = 4
 
 
@@ -46,6 +47,11 @@ def build_insert(dialect_name: str, table: Table) -> sqlite.Insert | postgresql.
 def _build_insert_if_absent(dialect_name: str, table: Table) -> Executable:
     statement = build_insert(dialect_name, table).on_conflict_do_nothing()
     return statement.execution_options(preserve_rowcount=True)
+
+
+@cache
+def _build_list_adapter(model: type[BaseModel]) -> TypeAdapter[list[Any]]:
+    return TypeAdapter(GenericAlias(list, model))
 
 
 class Transaction:
@@ -72,7 +78,8 @@ class Transaction:
         """Return one `model` per row; the statement's column names are the field names."""
         result = self.execute(statement, parameters)
         names = tuple(result.keys())
-        return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+        rows = [dict(zip(names, row, strict=True)) for row in result.all()]
+        return _build_list_adapter(model).validate_python(rows, by_alias=False, by_name=True)
 
     def find_model(
         self, model: type[Model], statement: Executable, parameters: Parameters
@@ -83,6 +90,28 @@ class Transaction:
         """Insert a row, or return False if a unique constraint already has its key."""
         statement = _build_insert_if_absent(self.connection.dialect.name, table)
         return self.execute(statement, values).rowcount == 1
+
+    @contextmanager
+    def begin_savepoint(self) -> Iterator[None]:
+        """Undo the block's writes if it raises anything but CommittingError."""
+        self._control_savepoint("SAVEPOINT")
+        try:
+            yield
+        except CommittingError:
+            raise
+        except Exception:
+            self._control_savepoint("ROLLBACK TO SAVEPOINT")
+            raise
+        finally:
+            self._control_savepoint("RELEASE SAVEPOINT")
+
+    def _control_savepoint(self, command: str) -> None:
+        # Plain SQL, because `begin_nested` compiles a new statement on every call.
+        try:
+            self.connection.exec_driver_sql(f"{command} block")
+        except SQLAlchemyError as error:
+            # After an error such as a full disk, SQLite has rolled back the whole transaction.
+            raise BatchAbortedError(f"{command} failed") from error
 
 
 def _configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
@@ -103,6 +132,15 @@ def _create_engine(url: URL) -> Engine:
     return engine
 
 
+def _commit_transaction(connection: Connection) -> None:
+    try:
+        connection.commit()
+    except Exception:
+        # The pool would otherwise reuse the connection with its transaction still open.
+        connection.invalidate()
+        raise
+
+
 class Database:
     """Commands use `begin_*`; routes and the worker use `run_*_transaction`."""
 
@@ -113,13 +151,14 @@ class Database:
         if self.engine.dialect.name == "sqlite":
             self._begin_read_sql = "BEGIN"
             self._begin_write_sql = "BEGIN IMMEDIATE"
-            read_thread_count, write_thread_count = SQLITE_READ_THREAD_COUNT, 1
+            thread_count, batch_size = 1, SQLITE_BATCH_SIZE
         else:
             self._begin_read_sql = "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY"
             self._begin_write_sql = "SET TRANSACTION ISOLATION LEVEL READ COMMITTED"
-            read_thread_count = write_thread_count = POSTGRESQL_THREAD_COUNT
-        self._read_executor = ThreadPoolExecutor(read_thread_count, "database-read")
-        self._write_executor = ThreadPoolExecutor(write_thread_count, "database-write")
+            # Requests that shared a transaction would take their row locks out of order.
+            thread_count, batch_size = POSTGRESQL_THREAD_COUNT, 1
+        self._read_executor = BatchExecutor(self.begin_read, thread_count, batch_size)
+        self._write_executor = BatchExecutor(self.begin_write, thread_count, batch_size)
 
     @contextmanager
     def begin_read(self) -> Iterator[Transaction]:
@@ -136,9 +175,9 @@ class Database:
             try:
                 yield Transaction(connection, self._clock, self._keyring)
             except CommittingError:
-                connection.commit()
+                _commit_transaction(connection)
                 raise
-            connection.commit()
+            _commit_transaction(connection)
 
     async def run_read_transaction(
         self,
@@ -146,9 +185,11 @@ class Database:
         *args: Arguments.args,
         **kwargs: Arguments.kwargs,
     ) -> Result:
-        return await _run_transaction(
-            self._read_executor, self.begin_read, function, *args, **kwargs
-        )
+        def call_function(transaction: Transaction) -> Result:
+            transaction.refresh_time()
+            return function(transaction, *args, **kwargs)
+
+        return await self._read_executor.submit_job(call_function)
 
     async def run_write_transaction(
         self,
@@ -156,25 +197,16 @@ class Database:
         *args: Arguments.args,
         **kwargs: Arguments.kwargs,
     ) -> Result:
-        return await _run_transaction(
-            self._write_executor, self.begin_write, function, *args, **kwargs
-        )
+        """Run `function` atomically, and return or raise only once the outcome is durable."""
+
+        def call_function(transaction: Transaction) -> Result:
+            transaction.refresh_time()
+            with transaction.begin_savepoint():
+                return function(transaction, *args, **kwargs)
+
+        return await self._write_executor.submit_job(call_function)
 
     def close(self) -> None:
         self._read_executor.shutdown()
         self._write_executor.shutdown()
         self.engine.dispose()
-
-
-def _run_transaction(
-    executor: ThreadPoolExecutor,
-    begin: Callable[[], AbstractContextManager[Transaction]],
-    function: Callable[Concatenate[Transaction, Arguments], Result],
-    *args: Arguments.args,
-    **kwargs: Arguments.kwargs,
-) -> asyncio.Future[Result]:
-    def call_function() -> Result:
-        with begin() as transaction:
-            return function(transaction, *args, **kwargs)
-
-    return asyncio.get_running_loop().run_in_executor(executor, call_function)

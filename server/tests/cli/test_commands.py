@@ -60,6 +60,7 @@ def test_another_secret_key_is_refused(run_command, command):
         ("CAUCE_SECRET_KEY", "secreto".ljust(31, "x")),
         ("CAUCE_DATABASE_URL", "secreto"),
         ("CAUCE_DATABASE_URL", "sqlite://"),
+        ("CAUCE_DATABASE_URL", "postgresql://user:secreto/cauce"),
         ("CAUCE_SMTP_PORT", "secreto"),
     ],
 )

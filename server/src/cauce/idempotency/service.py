@@ -54,12 +54,10 @@ def execute_once(
         transaction.execute(_DELETE_RECORD, key.to_parameters())
         raise
 
-    transaction.connection.exec_driver_sql("SAVEPOINT operation")
     try:
-        movement_id = operation(authorization)
+        with transaction.begin_savepoint():
+            movement_id = operation(authorization)
     except DomainError as error:
-        if not isinstance(error, CommittingError):
-            transaction.connection.exec_driver_sql("ROLLBACK TO SAVEPOINT operation")
         error_json = ErrorBody.from_error(error).model_dump_json()
         refusal = {"status": RequestStatus.REFUSED, "error_json": error_json}
         transaction.execute(_UPDATE_RECORD, key.to_parameters() | refusal)

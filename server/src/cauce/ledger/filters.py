@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import BaseModel, Field, PlainValidator
+from pydantic import BaseModel, ConfigDict, Field, PlainValidator
 
 from cauce.clock import get_day_end, get_day_start
 from cauce.ledger.models import MovementType
@@ -29,9 +29,9 @@ def encode_cursor(cursor: Cursor) -> str:
     return base64.urlsafe_b64encode(text.encode()).decode()
 
 
-def _decode_cursor(text: str) -> Cursor | None:
+def _decode_cursor(text: str) -> Cursor:
     if not text:
-        return None
+        return Cursor(LATEST_TIME, "")
     instant, movement_id = base64.urlsafe_b64decode(text).decode("ascii").split(" ")
     if not movement_id.isalnum():
         raise ValueError("cursor is malformed")
@@ -45,46 +45,46 @@ def _parse_instant(text: str) -> datetime:
     return min(max(instant, EARLIEST_TIME), LATEST_TIME)
 
 
-def _parse_bound(text: str, convert_day: Callable[[date], datetime]) -> datetime | None:
-    if not text:
-        return None
+def _parse_bound(text: str, convert_day: Callable[[date], datetime]) -> datetime:
     if re.fullmatch(r"\d{4}-\d\d-\d\d", text):
         day = date.fromisoformat(text)
         return convert_day(min(max(day, EARLIEST_TIME.date()), LATEST_TIME.date()))
     return _parse_instant(text)
 
 
-def _parse_start(text: str) -> datetime | None:
-    return _parse_bound(text, get_day_start)
+def _parse_start(text: str) -> datetime:
+    return _parse_bound(text, get_day_start) if text else EARLIEST_TIME
 
 
-def _parse_end(text: str) -> datetime | None:
-    return _parse_bound(text, get_day_end)
+def _parse_end(text: str) -> datetime:
+    return _parse_bound(text, get_day_end) if text else LATEST_TIME
 
 
 def _parse_types(values: list[str]) -> frozenset[MovementType]:
     return frozenset(MovementType(name) for text in values for name in text.split(",") if name)
 
 
-def _parse_text(parse: Callable[..., object]) -> PlainValidator:
-    return PlainValidator(parse, json_schema_input_type=str)
-
-
 class PeriodFilter(BaseModel):
-    start: Annotated[datetime | None, _parse_text(_parse_start)] = Field(
-        default=None,
-        alias="from",
-        description="Inclusive: an instant with an offset, or a day in Mexico City.",
-    )
-    end: Annotated[datetime | None, _parse_text(_parse_end)] = Field(
-        default=None,
-        alias="to",
-        description="An instant with an offset (exclusive), or a day in Mexico City (inclusive).",
-    )
+    """An absent parameter is parsed as "", which gives the widest bound."""
+
+    model_config = ConfigDict(validate_default=True)
+
+    start: Annotated[
+        datetime,
+        PlainValidator(_parse_start, json_schema_input_type=str),
+        Field("", alias="from", description="Inclusive: an instant or a day in Mexico City."),
+    ]
+    end: Annotated[
+        datetime,
+        PlainValidator(_parse_end, json_schema_input_type=str),
+        Field("", alias="to", description="An instant (exclusive) or a day (inclusive)."),
+    ]
 
 
 class MovementFilter(PeriodFilter):
-    cursor: Annotated[Cursor | None, _parse_text(_decode_cursor)] = None
-    types: Annotated[frozenset[MovementType], _parse_text(_parse_types)] = Field(
-        default_factory=frozenset, alias="type", description="Movement types, joined by commas."
-    )
+    cursor: Annotated[Cursor, PlainValidator(_decode_cursor, json_schema_input_type=str), Field("")]
+    types: Annotated[
+        frozenset[MovementType],
+        PlainValidator(_parse_types, json_schema_input_type=str),
+        Field("", alias="type", description="Movement types, joined by commas."),
+    ]
