@@ -105,6 +105,7 @@ def upgrade() -> None:
         sa.Column("username", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
         sa.Column("pin_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("radar_visible", sa.Boolean(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -162,6 +163,45 @@ def upgrade() -> None:
         sa.Column("max_withdraw_cents", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["partners.id"], name=op.f("fk_merchant_chains_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_chains")),
+    )
+
+    op.create_table(
+        "notifications",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("sequence", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("type", sa.String(length=32), nullable=False),
+        sa.Column("values_json", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "sequence", name=op.f("pk_notifications")),
+    )
+
+    op.create_table(
+        "radar_presences",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("grid_row", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_radar_presences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_radar_presences")),
+    )
+    op.create_index(
+        op.f("ix_radar_presences_grid_row_lng"),
+        "radar_presences",
+        ["grid_row", "lng"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_radar_presences_updated_at"), "radar_presences", ["updated_at"], unique=False
+    )
+
+    op.create_table(
+        "read_markers",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_read_markers")),
     )
 
     op.create_table(
@@ -234,6 +274,32 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "daily_transfer_totals",
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_daily_transfer_totals_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_daily_transfer_totals")),
+    )
+
+    op.create_table(
+        "devices",
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["sessions.id"], name=op.f("fk_devices_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_devices_user_id")),
+        sa.PrimaryKeyConstraint("push_token", name=op.f("pk_devices")),
+    )
+    op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+
+    op.create_table(
         "movements",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("account_id", sa.String(length=32), nullable=False),
@@ -275,6 +341,7 @@ def upgrade() -> None:
         sa.Column("available_at", sa.DateTime(), nullable=False),
         sa.Column("expires_at", sa.DateTime(), nullable=True),
         sa.Column("movement_id", sa.String(length=32), nullable=True),
+        sa.Column("is_announced", sa.Boolean(), nullable=False),
         sa.CheckConstraint("amount_cents > 0", name=op.f("ck_benefit_deposits_amount_positive")),
         sa.ForeignKeyConstraint(
             ["movement_id"], ["movements.id"], name=op.f("fk_benefit_deposits_movement_id")
@@ -286,6 +353,12 @@ def upgrade() -> None:
             "period_key",
             name=op.f("uq_benefit_deposits_curp_program_key_period_key"),
         ),
+    )
+    op.create_index(
+        op.f("ix_benefit_deposits_is_announced_available_at"),
+        "benefit_deposits",
+        ["is_announced", "available_at"],
+        unique=False,
     )
 
     op.create_table(
