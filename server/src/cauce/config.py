@@ -1,6 +1,6 @@
 """Settings, read from CAUCE_* environment variables."""
 
-from pydantic import Field, SecretStr, ValidationError, field_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -23,6 +23,7 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: str = "Cauce <no-reply@localhost>"
+    push_gateway_url: HttpUrl | None = Field(default=None, repr=False)
     card_bin: str = Field(default="999999", pattern=r"^[1-9][0-9]{5}([0-9]{2})?$")
     anonymous_requests_per_minute: int = Field(default=600, ge=1)
 

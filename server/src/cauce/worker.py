@@ -9,13 +9,16 @@ import structlog
 
 from cauce.attempts import delete_elapsed_counters
 from cauce.auth.sessions import delete_expired_sessions
+from cauce.benefits.announcements import announce_deposits
 from cauce.database import Database
 from cauce.gateways import Gateways
 from cauce.ledger.holds import finalize_expired_holds
 from cauce.notifications.email import EMAIL_TOPIC, deliver_email
+from cauce.notifications.push import PUSH_TOPIC
 from cauce.outbox.service import deliver_messages
 from cauce.registration.service import delete_expired_registration_tokens
 from cauce.registration.verification import delete_expired_codes
+from cauce.transfers.radar import delete_stale_presences
 
 logger = structlog.get_logger()
 
@@ -23,7 +26,11 @@ logger = structlog.get_logger()
 class Worker:
     def __init__(self, database: Database, gateways: Gateways) -> None:
         self._database = database
-        self._outbox_handlers = {EMAIL_TOPIC: partial(deliver_email, gateways.mailer)}
+        self._outbox_handlers: dict[str, Callable[[str], None]] = {
+            EMAIL_TOPIC: partial(deliver_email, gateways.mailer)
+        }
+        if gateways.push_sender:
+            self._outbox_handlers[PUSH_TOPIC] = gateways.push_sender.send_push
 
     async def deliver_outbox(self) -> None:
         await deliver_messages(self._database, self._outbox_handlers)
@@ -32,12 +39,17 @@ class Worker:
         while await self._database.run_write_transaction(finalize_expired_holds):
             pass
 
+    async def announce_deposits(self) -> None:
+        while await self._database.run_write_transaction(announce_deposits):
+            pass
+
     async def delete_expired_rows(self) -> None:
         for delete_rows in (
             delete_elapsed_counters,
             delete_expired_sessions,
             delete_expired_codes,
             delete_expired_registration_tokens,
+            delete_stale_presences,
         ):
             await self._database.run_write_transaction(delete_rows)
 
@@ -47,6 +59,7 @@ class Worker:
         tasks = [
             asyncio.create_task(_repeat_job(self.deliver_outbox, interval_seconds=0.5)),
             asyncio.create_task(_repeat_job(self.finalize_holds, interval_seconds=5)),
+            asyncio.create_task(_repeat_job(self.announce_deposits, interval_seconds=5)),
             asyncio.create_task(_repeat_job(self.delete_expired_rows, interval_seconds=60)),
         ]
         try:

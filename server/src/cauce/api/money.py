@@ -6,7 +6,7 @@ from that id, for the first request and for every replay.
 """
 
 from collections.abc import Callable, Collection
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Header
@@ -21,6 +21,7 @@ from cauce.partners.models import PartnerType
 from cauce.partners.service import AuthenticatedPartner, authenticate_partner, authorize_partner
 from cauce.schemas import ApiModel, DebitBody
 
+Locked = TypeVar("Locked")
 IdempotencyKey = Annotated[UUID, Header(alias="Idempotency-Key")]
 HolderOperation = Callable[[Transaction, LockedAccount], str]
 # Takes the account id and the movement id.
@@ -35,14 +36,14 @@ async def run_debit(
     *,
     render: HolderRenderer[Result],
 ) -> Result:
-    return await _run_holder_operation(holder, key, body, operation, render)
+    return await run_holder_operation(holder, key, body, lock_account, operation, render)
 
 
 async def run_credit(
     holder: HolderCaller, key: UUID, operation: HolderOperation, *, render: HolderRenderer[Result]
 ) -> Result:
     """Like `run_debit`, for a request that has no body and needs no PIN."""
-    return await _run_holder_operation(holder, key, None, operation, render)
+    return await run_holder_operation(holder, key, None, lock_account, operation, render)
 
 
 async def run_partner_operation(
@@ -71,30 +72,32 @@ async def run_partner_operation(
     return await caller.database.run_write_transaction(execute_request)
 
 
-async def _run_holder_operation(
+async def run_holder_operation(
     holder: HolderCaller,
     key: UUID,
     body: DebitBody | None,
-    operation: HolderOperation,
+    lock: Callable[[Transaction, str], Locked],
+    operation: Callable[[Transaction, Locked], str],
     render: HolderRenderer[Result],
 ) -> Result:
+    """`lock` takes the holder's id and locks every account that `operation` will write."""
     request_text = _describe_request(holder, body)
 
     def execute_request(transaction: Transaction) -> Result:
         session = authenticate_holder(transaction, holder.token)
 
-        def authorize() -> LockedAccount:
-            account = lock_account(transaction, session.user_id)
+        def authorize() -> Locked:
+            locked = lock(transaction, session.user_id)
             if body is not None:
                 verify_pin(transaction, session, body.pin)
-            return account
+            return locked
 
         movement_id = execute_once(
             transaction,
             ScopedKey(session.user_id, str(key)),
             request_text,
             authorize=authorize,
-            operation=lambda account: operation(transaction, account),
+            operation=lambda locked: operation(transaction, locked),
         )
         return render(transaction, session.user_id, movement_id)
 

@@ -2,9 +2,11 @@ from enum import StrEnum
 
 from sqlalchemy import (
     BigInteger,
+    Boolean,
     CheckConstraint,
     Column,
     ForeignKey,
+    Index,
     Table,
     Text,
     UniqueConstraint,
@@ -38,6 +40,8 @@ benefit_deposits = Table(
     # Exclusive: the first instant at which the deposit cannot be collected.
     Column("expires_at", UtcDateTime),
     Column("movement_id", ID_TYPE, ForeignKey("movements.id")),
+    Column("is_announced", Boolean, nullable=False, default=False),
+    Index(None, "is_announced", "available_at"),
     UniqueConstraint("curp", "program_key", "period_key"),
     CheckConstraint("amount_cents > 0", name="amount_positive"),
 )

@@ -12,6 +12,7 @@ from cauce.ledger.accounts import (
     require_debit_allowed,
 )
 from cauce.ledger.models import FailureReason, MovementStatus, holds, movements
+from cauce.ledger.notifications import notify_completion
 from cauce.ledger.postings import (
     Entry,
     NewMovement,
@@ -42,7 +43,9 @@ _SELECT_EXPIRED_HOLDS = (
     select(holds.c.movement_id, holds.c.account_id).where(_IS_HOLD_EXPIRED).limit(EXPIRY_BATCH_SIZE)
 )
 _UPDATE_MOVEMENT = update(movements).where(movements.c.id == bindparam("movement_id"))
-_COMPLETE_MOVEMENT = _UPDATE_MOVEMENT.returning(movements.c.fee_cents)
+_COMPLETE_MOVEMENT = _UPDATE_MOVEMENT.returning(
+    movements.c.type, movements.c.counterparty, movements.c.fee_cents
+)
 
 
 def create_hold(
@@ -79,12 +82,22 @@ def capture_hold(
         "status": MovementStatus.COMPLETED,
         "amount_cents": amount_cents,
     }
-    fee_cents = transaction.execute(_COMPLETE_MOVEMENT, completion).scalar_one()
+    movement_type, counterparty, fee_cents = transaction.execute(
+        _COMPLETE_MOVEMENT, completion
+    ).one()
     total_cents = amount_cents + fee_cents
     if total_cents > held_cents:
         raise ValueError(f"capture of {total_cents} cents exceeds the hold of {held_cents}")
     payment = Entry(movement_id, destination_account, amount_cents)
     post_entries(transaction, build_debit_entries(account, payment, fee_cents))
+    notify_completion(
+        transaction,
+        account,
+        movement_id,
+        movement_type=movement_type,
+        total_cents=total_cents,
+        counterparty=counterparty,
+    )
 
 
 def clear_hold_expiry(transaction: Transaction, account: LockedAccount, movement_id: str) -> None:

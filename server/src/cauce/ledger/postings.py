@@ -11,6 +11,7 @@ from cauce.database import Transaction
 from cauce.ledger.accounts import LockedAccount, require_debit_allowed
 from cauce.ledger.details import MovementDetails
 from cauce.ledger.models import MovementStatus, MovementType, accounts, ledger_entries, movements
+from cauce.ledger.notifications import notify_completion
 
 # Crockford's base 32, which has no letter that reads as a digit.
 FOLIO_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
@@ -62,9 +63,18 @@ def create_movement(
         "status": status,
         "created_at": transaction.now,
     }
-    while True:
-        if transaction.insert_if_absent(movements, values | {"folio": _generate_folio()}):
-            return movement_id
+    while not transaction.insert_if_absent(movements, values | {"folio": _generate_folio()}):
+        pass
+    if status == MovementStatus.COMPLETED:
+        notify_completion(
+            transaction,
+            account,
+            movement_id,
+            movement_type=movement.type,
+            total_cents=movement.amount_cents + movement.fee_cents,
+            counterparty=movement.counterparty,
+        )
+    return movement_id
 
 
 def post_entries(transaction: Transaction, entries: Sequence[Entry]) -> None:

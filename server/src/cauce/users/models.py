@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Column, Date, LargeBinary, Table, Text
+from sqlalchemy import Boolean, Column, Date, LargeBinary, Table, Text
 
 from cauce.columns import CURP_TYPE, ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
 
@@ -27,6 +27,7 @@ users = Table(
     Column("username", Text, nullable=False, unique=True),
     Column("password_hash", Text, nullable=False),
     Column("pin_hash", LargeBinary),
+    Column("radar_visible", Boolean, nullable=False, default=False),
     Column("status", ENUM_TYPE, nullable=False),
     Column("created_at", UtcDateTime, nullable=False),
 )

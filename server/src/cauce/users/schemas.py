@@ -16,4 +16,6 @@ class User(ApiModel):
     username: str
     status: UserStatus
     has_pin: bool
+    alias: str
+    radar_visible: bool
     created_at: datetime

@@ -8,6 +8,7 @@ from cauce.crypto import generate_digits, generate_id
 from cauce.database import Transaction
 from cauce.schemas import Language
 from cauce.text import fold_text
+from cauce.users.aliases import build_alias
 from cauce.users.models import UserStatus, users
 from cauce.users.names import extract_given_name
 from cauce.users.schemas import User
@@ -26,6 +27,7 @@ _SELECT_USER = select(
     users.c.username,
     users.c.status,
     users.c.pin_hash.is_not(None).label("has_pin"),
+    users.c.radar_visible,
     users.c.created_at,
 ).where(users.c.id == bindparam("user_id"))
 _SELECT_USERNAME_BY_CURP = select(users.c.username).where(users.c.curp == bindparam("curp"))
@@ -70,7 +72,8 @@ def generate_username(transaction: Transaction, given_name: str) -> str:
 
 def get_user(transaction: Transaction, user_id: str) -> User:
     row = transaction.execute(_SELECT_USER, {"user_id": user_id}).one()
-    return User.model_validate(row._asdict())
+    alias = build_alias(transaction.keyring, user_id, row.given_name, row.curp)
+    return User.model_validate({**row._asdict(), "alias": alias})
 
 
 def find_username(transaction: Transaction, curp: str) -> str | None:
