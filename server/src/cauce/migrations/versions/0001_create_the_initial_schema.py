@@ -20,6 +20,19 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "billers",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("hint", sa.Text(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reference_formats", sa.JSON(), nullable=False),
+        sa.Column("barcode_formats", sa.JSON(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billers")),
+    )
+
+    op.create_table(
         "gift_card_brands",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -236,6 +249,28 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "saved_references",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("biller_id", sa.String(length=32), nullable=False),
+        sa.Column("reference", sa.String(length=32), nullable=False),
+        sa.Column("alias", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_saved_references_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_references_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_references")),
+        sa.UniqueConstraint(
+            "user_id",
+            "biller_id",
+            "reference",
+            name=op.f("uq_saved_references_user_id_biller_id_reference"),
+        ),
+    )
+
+    op.create_table(
         "sessions",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -359,6 +394,35 @@ def upgrade() -> None:
         "benefit_deposits",
         ["is_announced", "available_at"],
         unique=False,
+    )
+
+    op.create_table(
+        "bill_payments",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("account_id", sa.String(length=32), nullable=False),
+        sa.Column("biller_id", sa.String(length=32), nullable=False),
+        sa.Column("reference", sa.String(length=32), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_bill_payments_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_bill_payments_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_bill_payments_movement_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_bill_payments")),
+    )
+    op.create_index(
+        op.f("ix_bill_payments_account_id_biller_id_reference"),
+        "bill_payments",
+        ["account_id", "biller_id", "reference"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bill_payments_next_attempt_at"), "bill_payments", ["next_attempt_at"], unique=False
     )
 
     op.create_table(
