@@ -29,8 +29,8 @@ def serve_dev_api(
 ) -> None:
     configure_logging()
     with report_errors():
-        app = create_dev_app(data_directory, smtp_port)
         listener = socket.create_server((host, port))
+        app = create_dev_app(data_directory, smtp_port, api_port=listener.getsockname()[1])
     # Without proxy headers, the loopback check sees only the socket's own peer address.
     server = uvicorn.Server(uvicorn.Config(app, log_level="warning", proxy_headers=False))
     Thread(target=stop_when_stdin_closes, args=[server], daemon=True).start()

@@ -1,12 +1,13 @@
 from pathlib import Path
 
 from fastapi import FastAPI
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from cauce.app import create_app
 from cauce.config import Settings
 from cauce.gateways import create_gateways
 from cauce.migrations.runner import migrate_database
+from dev.server import biller_gateway
 from dev.server.clock import AdjustableClock
 from dev.server.router import SimulatorState, router
 from dev.server.schemas import Samples
@@ -15,7 +16,7 @@ from dev.server.seed import seed_database
 DATABASE_FILE_NAME = "cauce.db"
 
 
-def create_dev_app(data_directory: Path, smtp_port: int) -> FastAPI:
+def create_dev_app(data_directory: Path, smtp_port: int, api_port: int) -> FastAPI:
     """Migrate, seed once, and return the application with the simulator's routes."""
     settings = Settings(
         secret_key=SecretStr("public-secret-key-for-development-only"),
@@ -25,6 +26,7 @@ def create_dev_app(data_directory: Path, smtp_port: int) -> FastAPI:
         smtp_starttls=False,
         smtp_username=None,
         smtp_sender="Cauce <no-reply@example.com>",
+        biller_gateway_url=HttpUrl(f"http://127.0.0.1:{api_port}{biller_gateway.GATEWAY_PATH}"),
     )
     clock = AdjustableClock(data_directory / "clock-offset-seconds.txt")
     mailbox_path = data_directory / "mailbox.jsonl"
@@ -50,4 +52,6 @@ def create_dev_app(data_directory: Path, smtp_port: int) -> FastAPI:
         mailbox_path=mailbox_path,
     )
     app.include_router(router)
+    app.state.biller_stand_in = biller_gateway.BillerStandIn()
+    app.include_router(biller_gateway.router)
     return app

@@ -8,6 +8,7 @@ from cauce.registration.roster import lock_accepted_entry
 from cauce.registration.service import create_holder
 from cauce.users.service import NewUser
 from dev.server import history
+from dev.server.bills import create_bill_history
 from dev.server.institution import import_deposits
 from dev.server.schemas import NewDeposit, NewHolder
 
@@ -34,6 +35,7 @@ def create_sample_holder(database: Database, today: date, holder: NewHolder) -> 
         user_id = _register_holder(past_transaction, holder, password_hash)
         if holder.has_history:
             history.create_history(transaction, user_id, today)
+            create_bill_history(transaction, user_id, today)
         if holder.balance_cents:
             history.collect_available_deposits(transaction, user_id)
 

@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import TypeVar
 
 from cauce.database import Database
+from cauce.imports.catalog import import_catalog_file
 from cauce.imports.roster import ROSTER_IMPORTER
 from cauce.imports.runner import import_file
 from cauce.partners.service import create_partner
@@ -35,6 +36,7 @@ def seed_database(database: Database, today: date) -> Samples:
         for partner in _read_models("partners.json", NewPartner)
     ]
     import_file(database, ROSTER_IMPORTER, ROSTER_PATH)
+    import_catalog_file(database, SAMPLE_DIRECTORY / "billers.toml")
     people = _read_people()
     for person in people:
         if person.login:

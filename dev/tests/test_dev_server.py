@@ -14,7 +14,7 @@ DOCUMENTATION_ADDRESS = "192.0.2.10"
 @contextmanager
 def open_client(data_directory, caller_address="127.0.0.1"):
     """Call the application in process; `caller_address` is only the peer that it is told."""
-    app = create_dev_app(data_directory, smtp_port=1)
+    app = create_dev_app(data_directory, smtp_port=1, api_port=1)
     with TestClient(app, client=(caller_address, 50_000)) as client:
         yield client
 

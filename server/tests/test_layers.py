@@ -12,7 +12,16 @@ PACKAGE_DIRECTORY = Path(cauce.__file__).parent
 LAYERS = [
     {"api", "app", "cli", "gateways", "migrations", "worker"},
     {"imports", "workflows"},
-    {"benefits", "cards", "gift_cards", "payments", "registration", "withdrawals"},
+    {
+        "benefits",
+        "bills",
+        "cards",
+        "gift_cards",
+        "payments",
+        "registration",
+        "transfers",
+        "withdrawals",
+    },
     {"ledger"},
     {"auth", "notifications", "partners", "users"},
     {"idempotency", "outbox"},

@@ -13,6 +13,7 @@ from cauce.api.middleware import BodyLimitMiddleware, ResponseMiddleware
 from cauce.api.rate_limit import AddressRateLimiter
 from cauce.auth.router import router as auth_router
 from cauce.benefits.router import router as benefits_router
+from cauce.bills.router import router as bills_router
 from cauce.clock import Clock, SystemClock
 from cauce.config import Settings, load_settings
 from cauce.gateways import Gateways, create_gateways
@@ -20,8 +21,10 @@ from cauce.idempotency.router import router as idempotency_router
 from cauce.ledger.router import router as ledger_router
 from cauce.logs import configure_logging
 from cauce.migrations.runner import open_database
+from cauce.notifications.router import router as notifications_router
 from cauce.partners.router import router as partners_router
 from cauce.registration.router import router as registration_router
+from cauce.transfers.router import router as transfers_router
 from cauce.users.router import router as users_router
 from cauce.withdrawals.router import router as withdrawals_router
 from cauce.worker import Worker
@@ -33,10 +36,13 @@ GC_ALLOCATION_THRESHOLD = 20_000
 ROUTERS = (
     ledger_router,
     workflows_router,
+    transfers_router,
+    notifications_router,
     withdrawals_router,
     benefits_router,
     auth_router,
     idempotency_router,
+    bills_router,
     partners_router,
     users_router,
     registration_router,
@@ -71,6 +77,7 @@ def create_app(settings: Settings, clock: Clock, gateways: Gateways) -> FastAPI:
     app = create_api()
     app.state.database = open_database(settings, clock)
     app.state.worker = Worker(app.state.database, gateways)
+    app.state.biller_gateway = gateways.biller
     app.state.rate_limiter = AddressRateLimiter(settings.anonymous_requests_per_minute, clock)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

@@ -23,6 +23,8 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: str = "Cauce <no-reply@localhost>"
+    biller_gateway_url: HttpUrl | None = None
+    biller_gateway_token: SecretStr = SecretStr("")
     push_gateway_url: HttpUrl | None = Field(default=None, repr=False)
     card_bin: str = Field(default="999999", pattern=r"^[1-9][0-9]{5}([0-9]{2})?$")
     anonymous_requests_per_minute: int = Field(default=600, ge=1)

@@ -53,9 +53,27 @@ class ErrorCode(StrEnum):
     RECOVERY_LIMIT_EXCEEDED = "recovery_limit_exceeded", 422
     REFUND_EXCEEDS_CAPTURE = "refund_exceeds_capture", 422
 
+    POSITION_REQUIRED = "position_required", 409
+    INVALID_RECIPIENT_TOKEN = "invalid_recipient_token", 422
+    RECIPIENT_TOKEN_EXPIRED = "recipient_token_expired", 409
+    RECIPIENT_UNAVAILABLE = "recipient_unavailable", 409
+    SELF_TRANSFER = "self_transfer", 422
+    TRANSFER_LIMIT_EXCEEDED = "transfer_limit_exceeded", 422
+    DAILY_LIMIT_EXCEEDED = "daily_limit_exceeded", 422
+
     DEPOSIT_ALREADY_COLLECTED = "deposit_already_collected", 409
     DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
     DEPOSIT_EXPIRED = "deposit_expired", 409
+
+    BILLS_UNAVAILABLE = "bills_unavailable", 424
+    BILLER_UNAVAILABLE = "biller_unavailable", 424
+    BILLER_NOT_FOUND = "biller_not_found", 404
+    INVALID_BILL_REFERENCE = "invalid_bill_reference", 422
+    UNKNOWN_BILL_REFERENCE = "unknown_bill_reference", 404
+    BILL_NOTHING_DUE = "bill_nothing_due", 409
+    BILL_AMOUNT_CHANGED = "bill_amount_changed", 409
+    DUPLICATE_BILL_PAYMENT = "duplicate_bill_payment", 409
+    SAVED_REFERENCE_LIMIT_EXCEEDED = "saved_reference_limit_exceeded", 409
 
     GIFT_CARD_NOT_OFFERED = "gift_card_not_offered", 404
     GIFT_CARD_SOLD_OUT = "gift_card_sold_out", 409

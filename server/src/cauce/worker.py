@@ -10,6 +10,7 @@ import structlog
 from cauce.attempts import delete_elapsed_counters
 from cauce.auth.sessions import delete_expired_sessions
 from cauce.benefits.announcements import announce_deposits
+from cauce.bills.payments import resend_payments
 from cauce.database import Database
 from cauce.gateways import Gateways
 from cauce.ledger.holds import finalize_expired_holds
@@ -26,6 +27,7 @@ logger = structlog.get_logger()
 class Worker:
     def __init__(self, database: Database, gateways: Gateways) -> None:
         self._database = database
+        self._biller_gateway = gateways.biller
         self._outbox_handlers: dict[str, Callable[[str], None]] = {
             EMAIL_TOPIC: partial(deliver_email, gateways.mailer)
         }
@@ -34,6 +36,10 @@ class Worker:
 
     async def deliver_outbox(self) -> None:
         await deliver_messages(self._database, self._outbox_handlers)
+
+    async def resend_bill_payments(self) -> None:
+        if self._biller_gateway:
+            await resend_payments(self._database, self._biller_gateway)
 
     async def finalize_holds(self) -> None:
         while await self._database.run_write_transaction(finalize_expired_holds):
@@ -59,6 +65,7 @@ class Worker:
         tasks = [
             asyncio.create_task(_repeat_job(self.deliver_outbox, interval_seconds=0.5)),
             asyncio.create_task(_repeat_job(self.finalize_holds, interval_seconds=5)),
+            asyncio.create_task(_repeat_job(self.resend_bill_payments, interval_seconds=2)),
             asyncio.create_task(_repeat_job(self.announce_deposits, interval_seconds=5)),
             asyncio.create_task(_repeat_job(self.delete_expired_rows, interval_seconds=60)),
         ]

@@ -38,15 +38,20 @@ class RecordingMailer:
 
 
 class Server:
-    def __init__(self, settings, mailer=None):
+    def __init__(self, settings, mailer=None, biller_gateway=None):
         self.clock = ManualClock()
         self.mailer = mailer or RecordingMailer()
-        self.app = create_app(settings, self.clock, Gateways(mailer=self.mailer))
+        self.app = create_app(
+            settings, self.clock, Gateways(mailer=self.mailer, biller=biller_gateway)
+        )
         self.database = self.app.state.database
         self.client = TestClient(self.app)
 
     def deliver_outbox(self):
         asyncio.run(self.app.state.worker.deliver_outbox())
+
+    def resend_bill_payments(self):
+        asyncio.run(self.app.state.worker.resend_bill_payments())
 
     def finalize_holds(self):
         asyncio.run(self.app.state.worker.finalize_holds())

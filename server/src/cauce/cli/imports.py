@@ -27,6 +27,10 @@ def import_deposits(file: FileArgument, dry_run: DryRunOption = False) -> None:
     _run_importer(DEPOSIT_IMPORTER, file, dry_run)
 
 
+def print_import_outcome(dry_run: bool) -> None:
+    typer.echo("Dry run: the file is valid, and nothing was written." if dry_run else "Imported.")
+
+
 def _print_progress(stage: str, completed_count: int, total_count: int | None) -> None:
     total = "" if total_count is None else f" of {total_count:,}"
     typer.echo(f"{stage}: {completed_count:,}{total} rows", err=True)
@@ -37,7 +41,7 @@ def _run_importer(importer: Importer, path: Path, dry_run: bool) -> None:
         summary = import_file(
             database, importer, path, dry_run=dry_run, report_progress=_print_progress
         )
-    typer.echo("Dry run: the file is valid, and nothing was written." if dry_run else "Imported.")
+    print_import_outcome(dry_run)
     typer.echo(
         f"Rows: {summary.row_count:,} ({summary.created_count:,} new, "
         f"{summary.updated_count:,} updated, {summary.unchanged_count:,} unchanged, "

@@ -2,7 +2,7 @@
 
 import typer
 
-from cauce.cli import database, holders, imports, partners, server
+from cauce.cli import catalog, database, holders, imports, partners, server
 
 app = typer.Typer(
     help="Run and operate the Cauce server. Settings come from CAUCE_* environment variables.",
@@ -15,7 +15,10 @@ app.command("migrate")(database.migrate_schema)
 app.command("serve")(server.serve_api)
 app.command("import-roster")(imports.import_roster)
 app.command("import-deposits")(imports.import_deposits)
+app.command("import-catalog")(catalog.import_catalog)
 app.command("issue-verification-code")(holders.issue_verification_code)
+app.command("freeze-account")(holders.freeze_account)
+app.command("unfreeze-account")(holders.unfreeze_account)
 app.command("create-partner")(partners.create_partner)
 app.command("reconcile")(database.reconcile_ledger)
 app.command("export-openapi")(server.export_openapi)

@@ -50,11 +50,16 @@ class RowErrorCollector:
             f"row {error.row_number}, column {error.column_label}: {error.cause}"
             for error in self._earliest_errors
         ]
-        if omitted_count := self._error_count - len(lines):
-            lines.append(f"... and {omitted_count:,} more")
-        noun = "error" if self._error_count == 1 else "errors"
-        heading = f"the file has {self._error_count:,} {noun}, so nothing was written:"
-        raise ImportFileError("\n  ".join([heading, *lines]))
+        raise ImportFileError(describe_errors(lines, self._error_count))
+
+
+def describe_errors(lines: list[str], error_count: int) -> str:
+    """`lines` describes the first of the `error_count` errors."""
+    if omitted_count := error_count - len(lines):
+        lines = [*lines, f"... and {omitted_count:,} more"]
+    noun = "error" if error_count == 1 else "errors"
+    heading = f"the file has {error_count:,} {noun}, so nothing was written:"
+    return "\n  ".join([heading, *lines])
 
 
 def quote_text(text: str) -> str:
