@@ -14,9 +14,11 @@ from cauce.api.rate_limit import AddressRateLimiter
 from cauce.auth.router import router as auth_router
 from cauce.benefits.router import router as benefits_router
 from cauce.bills.router import router as bills_router
+from cauce.cards.router import router as cards_router
 from cauce.clock import Clock, SystemClock
 from cauce.config import Settings, load_settings
 from cauce.gateways import Gateways, create_gateways
+from cauce.gift_cards.router import router as gift_cards_router
 from cauce.idempotency.router import router as idempotency_router
 from cauce.ledger.router import router as ledger_router
 from cauce.logs import configure_logging
@@ -42,6 +44,8 @@ ROUTERS = (
     benefits_router,
     auth_router,
     idempotency_router,
+    cards_router,
+    gift_cards_router,
     bills_router,
     partners_router,
     users_router,

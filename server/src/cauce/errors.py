@@ -83,7 +83,6 @@ class ErrorCode(StrEnum):
     INVALID_CVV = "invalid_cvv", 422
     INVALID_EXPIRY = "invalid_expiry", 422
     AUTHORIZATION_NOT_PENDING = "authorization_not_pending", 409
-    CAPTURE_EXCEEDS_AUTHORIZATION = "capture_exceeds_authorization", 422
 
     PARTNER_NOT_ALLOWED = "partner_not_allowed", 403
     CHAIN_NOT_FOUND = "chain_not_found", 404

@@ -19,12 +19,12 @@ DryRunOption = Annotated[
 
 def import_roster(file: FileArgument, dry_run: DryRunOption = False) -> None:
     """Add or update roster entries: curp, full_name, birth_date, email, accepted."""
-    _run_importer(ROSTER_IMPORTER, file, dry_run)
+    run_importer(ROSTER_IMPORTER, file, dry_run)
 
 
 def import_deposits(file: FileArgument, dry_run: DryRunOption = False) -> None:
     """Add deposits: curp, program, period, amount (pesos), available_at, optional expires_at."""
-    _run_importer(DEPOSIT_IMPORTER, file, dry_run)
+    run_importer(DEPOSIT_IMPORTER, file, dry_run)
 
 
 def print_import_outcome(dry_run: bool) -> None:
@@ -36,7 +36,7 @@ def _print_progress(stage: str, completed_count: int, total_count: int | None) -
     typer.echo(f"{stage}: {completed_count:,}{total} rows", err=True)
 
 
-def _run_importer(importer: Importer, path: Path, dry_run: bool) -> None:
+def run_importer(importer: Importer, path: Path, dry_run: bool) -> None:
     with open_command_database() as database:
         summary = import_file(
             database, importer, path, dry_run=dry_run, report_progress=_print_progress

@@ -2,7 +2,7 @@
 
 import typer
 
-from cauce.cli import catalog, database, holders, imports, partners, server
+from cauce.cli import catalog, database, gift_codes, holders, imports, partners, server
 
 app = typer.Typer(
     help="Run and operate the Cauce server. Settings come from CAUCE_* environment variables.",
@@ -16,6 +16,7 @@ app.command("serve")(server.serve_api)
 app.command("import-roster")(imports.import_roster)
 app.command("import-deposits")(imports.import_deposits)
 app.command("import-catalog")(catalog.import_catalog)
+app.command("import-gift-codes")(gift_codes.import_gift_codes)
 app.command("issue-verification-code")(holders.issue_verification_code)
 app.command("freeze-account")(holders.freeze_account)
 app.command("unfreeze-account")(holders.unfreeze_account)

@@ -20,7 +20,8 @@ class Column:
 
     `parse` gets the text of a non-empty cell and raises `ValueError` with a cause that reads
     after the value, such as "is not a date". An empty cell is an error, or None if
-    `allows_empty`. A column that is not `is_required` may be absent from the header.
+    `allows_empty`. A column that is not `is_required` may be absent from the header. No error
+    quotes a cell of a column that `is_secret`.
     """
 
     name: str
@@ -28,6 +29,7 @@ class Column:
     aliases: Sequence[str] = ()
     allows_empty: bool = False
     is_required: bool = True
+    is_secret: bool = False
 
 
 @dataclass(frozen=True)

@@ -43,7 +43,8 @@ def read_values(
             try:
                 values[column.name] = _parse_cell(column, text)
             except ValueError as error:
-                cause = f"{quote_text(text)} {error}" if text else str(error)
+                subject = "the value" if column.is_secret else quote_text(text)
+                cause = f"{subject} {error}" if text else str(error)
                 errors.add_error(RowError(row_number, header.get_column_label(column.name), cause))
                 is_valid = False
         if is_valid:

@@ -21,6 +21,8 @@ _UPDATE_DETAILS = update(movements).where(_IS_MOVEMENT)
 class MovementDetails(ApiModel):
     # The amount that was held, where the captured amount may be lower.
     requested_cents: Omittable[int] = None
+    # What a card purchase had held, when the merchant captured less.
+    authorized_cents: Omittable[int] = None
     # The total of this movement's refunds.
     refunded_cents: Omittable[int] = None
     # For a refund, the folio of the refunded movement.

@@ -1,6 +1,6 @@
 """The ledger's invariants, as queries for the rows that break them."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 
 from sqlalchemy import Executable, case, func, select
 
@@ -91,7 +91,9 @@ _CHECKS: dict[str, Executable] = {
 }
 
 
-def find_violations(transaction: Transaction) -> Iterator[str]:
-    for message, statement in _CHECKS.items():
+def find_violations(
+    transaction: Transaction, checks: Mapping[str, Executable] = _CHECKS
+) -> Iterator[str]:
+    for message, statement in checks.items():
         for row in transaction.execute(statement, {"now": transaction.now}):
             yield message.format(*row)
