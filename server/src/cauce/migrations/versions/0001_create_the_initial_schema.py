@@ -364,6 +364,40 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "store_qr_codes",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("chain_id", sa.String(length=32), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chain_id"], ["merchant_chains.id"], name=op.f("fk_store_qr_codes_chain_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_qr_codes")),
+    )
+
+    op.create_table(
+        "atm_sessions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("partner_id", sa.String(length=32), nullable=False),
+        sa.Column("code", sa.String(length=12), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("movement_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_atm_sessions_movement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_atm_sessions_partner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_atm_sessions")),
+        sa.UniqueConstraint("code", name=op.f("uq_atm_sessions_code")),
+        sa.UniqueConstraint("movement_id", name=op.f("uq_atm_sessions_movement_id")),
+    )
+
+    op.create_table(
         "benefit_deposits",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("curp", sa.String(length=18), nullable=False),
@@ -529,6 +563,29 @@ def upgrade() -> None:
             ["original_movement_id"], ["movements.id"], name=op.f("fk_refunds_original_movement_id")
         ),
         sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_refunds")),
+    )
+
+    op.create_table(
+        "store_payments",
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("chain_id", sa.String(length=32), nullable=False),
+        sa.Column("qr_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chain_id"], ["merchant_chains.id"], name=op.f("fk_store_payments_chain_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_store_payments_movement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["qr_id"], ["store_qr_codes.id"], name=op.f("fk_store_payments_qr_id")
+        ),
+        sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_store_payments")),
+    )
+    op.create_index(
+        op.f("ix_store_payments_qr_id_movement_id"),
+        "store_payments",
+        ["qr_id", "movement_id"],
+        unique=False,
     )
 
     op.create_table(
