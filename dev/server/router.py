@@ -10,6 +10,7 @@ from fastapi import APIRouter, Depends, Request
 from cauce.database import Database
 from cauce.errors import DomainError, ErrorCode
 from cauce.registration.verification import issue_institution_code
+from cauce.workflows import freeze
 from dev.server import institution, schemas
 from dev.server.clock import AdjustableClock
 from dev.server.holders import create_sample_holder
@@ -77,6 +78,16 @@ def create_deposit(body: schemas.NewDeposit, state: State) -> None:
 @router.post("/holders", status_code=204)
 def create_holder(body: schemas.NewHolder, state: State) -> None:
     create_sample_holder(state.database, state.clock.get_today(), body)
+
+
+@router.post("/holders/{curp}/freeze", status_code=204)
+async def freeze_account(curp: str, state: State) -> None:
+    await state.database.run_write_transaction(freeze.freeze_account, curp)
+
+
+@router.post("/holders/{curp}/unfreeze", status_code=204)
+async def unfreeze_account(curp: str, state: State) -> None:
+    await state.database.run_write_transaction(freeze.unfreeze_account, curp)
 
 
 @router.post("/verification-codes")

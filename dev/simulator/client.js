@@ -45,6 +45,8 @@ export const createSimulatorClient = apiUrl => {
     listMessages: async () => (await getResource('/mailbox')).items,
     createRosterEntry: entry => postResource('/roster-entries', entry),
     createHolder: holder => postResource('/holders', holder),
+    freezeAccount: curp => postResource(`/holders/${curp}/freeze`),
+    unfreezeAccount: curp => postResource(`/holders/${curp}/unfreeze`),
     createDeposit: deposit => postResource('/deposits', deposit),
     issueVerificationCode: async curp =>
       (await postResource('/verification-codes', { curp })).verificationCode,

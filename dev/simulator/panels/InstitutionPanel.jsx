@@ -10,6 +10,13 @@ const InstitutionPanel = ({ client, samples }) => {
   const handleIssueCode = async () =>
     `Verification code: ${await client.issueVerificationCode(curp)}`;
 
+  const handleStatusChange = async ({ status }) => {
+    const changeStatus =
+      status === 'frozen' ? client.freezeAccount : client.unfreezeAccount;
+    await changeStatus(curp);
+    return `The account is ${status}.`;
+  };
+
   const handleIssueDeposit = async values => {
     const amountCents = convertPesosToCents(values.pesos);
     await client.createDeposit({
@@ -34,6 +41,16 @@ const InstitutionPanel = ({ client, samples }) => {
           onChange={({ target }) => setCurp(target.value)}
         />
         <button>Issue verification code</button>
+      </ActionForm>
+      <ActionForm onSubmit={handleStatusChange}>
+        <div className="buttons">
+          <button name="status" value="frozen">
+            Freeze account
+          </button>
+          <button name="status" value="active">
+            Unfreeze account
+          </button>
+        </div>
       </ActionForm>
       <ActionForm onSubmit={handleIssueDeposit}>
         <Field label="Program" name="program" defaultValue="Apoyo Familiar" />

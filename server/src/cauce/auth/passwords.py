@@ -16,6 +16,7 @@ from argon2.exceptions import VerifyMismatchError
 from sqlalchemy import bindparam, select
 
 from cauce.attempts import AttemptLimit
+from cauce.auth.identities import Identity, lock_identity_by_username
 from cauce.database import Database, Transaction
 from cauce.errors import CommittingError, ErrorCode
 from cauce.users.models import users
@@ -27,9 +28,7 @@ PASSWORD_LIMIT = AttemptLimit(
 _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 _executor = ThreadPoolExecutor(2, "argon2")
 
-_SELECT_CREDENTIALS = select(users.c.password_hash, users.c.id).where(
-    users.c.username == bindparam("username")
-)
+_SELECT_HASH = select(users.c.password_hash).where(users.c.username == bindparam("username"))
 
 
 @dataclass(frozen=True)
@@ -60,7 +59,7 @@ def _is_password_match(password_hash: str | None, password: str) -> bool:
 
 
 def _find_password_hash(transaction: Transaction, username: str) -> str | None:
-    return transaction.execute(_SELECT_CREDENTIALS, {"username": username}).scalar()
+    return transaction.execute(_SELECT_HASH, {"username": username}).scalar()
 
 
 async def hash_password(password: str) -> str:
@@ -76,13 +75,20 @@ async def check_password(database: Database, username: str, password: str) -> Pa
     return PasswordCheck(username, password_hash if is_match else None)
 
 
-def require_valid_password(transaction: Transaction, check: PasswordCheck) -> str:
-    """Return the user id, or raise. Unknown usernames lock too, so a lock reveals nothing."""
+def require_valid_password(transaction: Transaction, check: PasswordCheck) -> Identity:
+    """Return the locked identity, or raise. Unknown usernames get a lockout too, to hide them."""
+    identity = lock_identity_by_username(transaction, check.username)
     attempt = PASSWORD_LIMIT.count_attempt(transaction, check.username)
-    user = transaction.execute(_SELECT_CREDENTIALS, {"username": check.username}).first()
-    if attempt.is_allowed and user and user.password_hash == check.matched_hash:
+    # An erased account has no hash, which must not equal a failed comparison's None.
+    is_match = check.matched_hash is not None
+    if (
+        attempt.is_allowed
+        and is_match
+        and identity
+        and identity.password_hash == check.matched_hash
+    ):
         PASSWORD_LIMIT.clear_attempts(transaction, check.username)
-        return str(user.id)
+        return identity
     if attempt.is_last or not attempt.is_allowed:
         raise CommittingError(
             ErrorCode.ACCOUNT_LOCKED,

@@ -4,8 +4,9 @@ Failures count per session: more guesses take a new session, hence the password,
 replace the PIN anyway.
 """
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, select
 
+from cauce.auth.identities import update_identity
 from cauce.auth.models import sessions
 from cauce.auth.sessions import Session, delete_session, set_pin_failure_count
 from cauce.database import Transaction
@@ -22,12 +23,11 @@ _LOCK_PIN_STATE = (
     .where(sessions.c.id == bindparam("session_id"))
     .with_for_update(of=sessions)
 )
-_UPDATE_USER = update(users).where(users.c.id == bindparam("user_id"))
 
 
 def store_pin(transaction: Transaction, user_id: str, pin: str) -> None:
     pin_hash = transaction.keyring.compute_hash(HASH_PURPOSE, user_id, pin)
-    transaction.execute(_UPDATE_USER, {"user_id": user_id, "pin_hash": pin_hash})
+    update_identity(transaction, user_id, pin_hash=pin_hash)
 
 
 def verify_pin(transaction: Transaction, session: Session, pin: str) -> None:

@@ -1,8 +1,9 @@
+from datetime import datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints
 
-from cauce.schemas import ApiModel, OpaqueToken, Pin
+from cauce.schemas import ApiModel, Email, Language, OpaqueToken, Pin
 from cauce.users.schemas import User
 
 MIN_PASSWORD_LENGTH = 8
@@ -25,11 +26,15 @@ NewPassword = Annotated[
     StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
     AfterValidator(_require_letter_and_digit),
 ]
+DeviceName = Annotated[str, StringConstraints(max_length=64, pattern=r"^[^\x00-\x1f]+$")]
 
 
 class LoginBody(ApiModel):
     username: Username
     password: Password
+    # Without it, every sign-in counts as a new phone's.
+    device_id: OpaqueToken | None = None
+    device_name: DeviceName | None = None
 
 
 class LoginResult(ApiModel):
@@ -55,3 +60,28 @@ class LogoutBody(ApiModel):
 class PinBody(ApiModel):
     pin: Pin
     password: Password | None = None
+
+
+class PasswordChangeBody(ApiModel):
+    password: Password
+    new_password: NewPassword
+
+
+class EmailChangeBody(ApiModel):
+    email: Email
+    password: Password | None = None
+
+
+class LanguageBody(ApiModel):
+    language: Language
+
+
+class SignedInPhone(ApiModel):
+    id: str
+    device_name: str | None
+    last_used_at: datetime
+    is_current: bool
+
+
+class SignedInPhoneList(ApiModel):
+    items: list[SignedInPhone]

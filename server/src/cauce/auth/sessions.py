@@ -46,7 +46,12 @@ def _build_renewal(transaction: Transaction, access_token: str) -> dict[str, byt
     }
 
 
-def create_session(transaction: Transaction, user_id: str) -> tuple[str, str]:
+def create_session(
+    transaction: Transaction,
+    user_id: str,
+    device_hash: bytes | None = None,
+    device_name: str | None = None,
+) -> tuple[str, str]:
     """Return the new session's access token and refresh token."""
     access_token, refresh_token = generate_token(), generate_token()
     transaction.execute(
@@ -57,6 +62,8 @@ def create_session(transaction: Transaction, user_id: str) -> tuple[str, str]:
             "user_id": user_id,
             "refresh_token_hash": hash_token(refresh_token),
             "pin_failure_count": 0,
+            "device_hash": device_hash,
+            "device_name": device_name,
             "created_at": transaction.now,
         },
     )

@@ -8,6 +8,8 @@ from cauce.columns import CURP_TYPE, ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
 class VerificationChannel(StrEnum):
     EMAIL = "email"
     INSTITUTION = "institution"
+    # Proves an address to a signed-in holder's account, and never an identity.
+    NEW_EMAIL = "newEmail"
 
 
 roster_entries = Table(
@@ -24,7 +26,7 @@ roster_entries = Table(
 verification_codes = Table(
     "verification_codes",
     metadata,
-    Column("curp", CURP_TYPE, ForeignKey("roster_entries.curp"), primary_key=True),
+    Column("curp", CURP_TYPE, primary_key=True),
     Column("channel", ENUM_TYPE, primary_key=True),
     Column("code_hash", LargeBinary, nullable=False),
     # Where an e-mailed code went, since a roster import can change the entry's address.

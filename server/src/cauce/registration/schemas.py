@@ -12,6 +12,7 @@ class EmailStatus(StrEnum):
     SENT = "sent"
     DAILY_LIMIT_REACHED = "daily_limit_reached"
     NO_EMAIL = "no_email"
+    UNAVAILABLE = "unavailable"
 
 
 class CurpCheckBody(ApiModel):
@@ -19,14 +20,17 @@ class CurpCheckBody(ApiModel):
     language: Language = "es"
 
 
-class CurpCheckResult(ApiModel):
+class CodeDelivery(ApiModel):
     masked_email: str | None
     email_status: EmailStatus
 
 
-class VerificationBody(ApiModel):
-    curp: Curp
+class VerificationCodeBody(ApiModel):
     verification_code: Annotated[str, StringConstraints(pattern=r"^[0-9]{8}$")]
+
+
+class VerificationBody(VerificationCodeBody):
+    curp: Curp
 
 
 class VerificationResult(ApiModel):

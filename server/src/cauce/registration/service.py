@@ -12,7 +12,7 @@ from cauce.registration import verification
 from cauce.registration.models import consents, registration_tokens
 from cauce.registration.roster import RosterEntry, lock_accepted_entry
 from cauce.registration.schemas import (
-    CurpCheckResult,
+    CodeDelivery,
     EmailStatus,
     RegistrationBody,
     RegistrationResult,
@@ -33,15 +33,11 @@ _UPDATE_TOKEN = update(registration_tokens).where(_IS_TOKEN)
 _DELETE_EXPIRED_TOKENS = delete(registration_tokens).where(_IS_EXPIRED)
 
 
-def check_curp(transaction: Transaction, curp: str, language: Language) -> CurpCheckResult:
+def check_curp(transaction: Transaction, curp: str, language: Language) -> CodeDelivery:
     entry = _lock_unregistered_entry(transaction, curp)
     if entry.email is None:
-        return CurpCheckResult(masked_email=None, email_status=EmailStatus.NO_EMAIL)
-    is_sent = verification.send_email_code(transaction, curp, entry.email, language)
-    return CurpCheckResult(
-        masked_email=_mask_email(entry.email),
-        email_status=EmailStatus.SENT if is_sent else EmailStatus.DAILY_LIMIT_REACHED,
-    )
+        return CodeDelivery(masked_email=None, email_status=EmailStatus.NO_EMAIL)
+    return verification.send_email_code(transaction, curp, entry.email, language)
 
 
 def verify_identity(transaction: Transaction, curp: str, code: str) -> VerificationResult:
@@ -129,8 +125,3 @@ def _lock_unregistered_entry(transaction: Transaction, curp: str) -> RosterEntry
     if find_username(transaction, curp) is not None:
         raise DomainError(ErrorCode.CURP_ALREADY_REGISTERED, "curp is already registered")
     return entry
-
-
-def _mask_email(email: str) -> str:
-    local_part, _, domain = email.rpartition("@")
-    return f"{local_part[:1]}***@{domain}"
