@@ -162,6 +162,29 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "deletion_requests",
+        sa.Column("folio", sa.String(length=12), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("requested_at", sa.DateTime(), nullable=False),
+        sa.Column("erasable_at", sa.DateTime(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("folio", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_status_requested_at"),
+        "deletion_requests",
+        ["status", "requested_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_user_id"), "deletion_requests", ["user_id"], unique=False
+    )
+
+    op.create_table(
         "known_devices",
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column("device_hash", sa.LargeBinary(), nullable=False),
@@ -470,6 +493,44 @@ def upgrade() -> None:
             ["partner_id"], ["partners.id"], name=op.f("fk_card_authorizations_partner_id")
         ),
         sa.PrimaryKeyConstraint("movement_id", name=op.f("pk_card_authorizations")),
+    )
+
+    op.create_table(
+        "dispute_cases",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("folio", sa.String(length=12), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("movement_id", sa.String(length=32), nullable=False),
+        sa.Column("reason", sa.String(length=32), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("response", sa.Text(), nullable=True),
+        sa.Column("refund_movement_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["movement_id"], ["movements.id"], name=op.f("fk_dispute_cases_movement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["refund_movement_id"],
+            ["movements.id"],
+            name=op.f("fk_dispute_cases_refund_movement_id"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_dispute_cases_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dispute_cases")),
+        sa.UniqueConstraint("folio", name=op.f("uq_dispute_cases_folio")),
+    )
+    op.create_index(
+        op.f("ix_dispute_cases_status_created_at"),
+        "dispute_cases",
+        ["status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_dispute_cases_user_id_status"),
+        "dispute_cases",
+        ["user_id", "status"],
+        unique=False,
     )
 
     op.create_table(
