@@ -118,7 +118,8 @@ def test_route_refuses_other_credentials(server, holder, chain, method, path, op
 
 
 @pytest.mark.parametrize(
-    ("method", "path", "operation"), [case for case in OPERATIONS if build_body(case.values[2])]
+    ("method", "path", "operation"),
+    [case for case in OPERATIONS if "requestBody" in case.values[2]],
 )
 def test_malformed_field_causes_no_server_error(holder, chain, method, path, operation):
     caller = chain if path.startswith("/partner/") else holder

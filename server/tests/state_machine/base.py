@@ -92,6 +92,12 @@ class LedgerMachine(RuleBasedStateMachine):
     def advance_clock(self, seconds):
         self.server.clock.advance(seconds=seconds)
 
+    @rule(account=ACCOUNTS)
+    def advance_clock_to_next_expiry(self, account):
+        clock = self.server.clock
+        deadlines = [hold.expires_at for hold in account.holds.values() if hold.expires_at]
+        clock.time = min((time for time in deadlines if time > clock.time), default=clock.time)
+
     @rule()
     def run_worker(self):
         self.server.finalize_holds()

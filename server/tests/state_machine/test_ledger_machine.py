@@ -6,7 +6,7 @@ from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
 from tests.support.server import Server, build_settings
 
 SETTINGS = settings(
-    max_examples=20,
+    max_examples=30,
     stateful_step_count=30,
     deadline=None,
     database=None,
