@@ -17,6 +17,8 @@ from cauce.bills.router import router as bills_router
 from cauce.cards.router import router as cards_router
 from cauce.clock import Clock, SystemClock
 from cauce.config import Settings, load_settings
+from cauce.deletion.router import router as deletion_router
+from cauce.disputes.router import router as disputes_router
 from cauce.gateways import Gateways, create_gateways
 from cauce.gift_cards.router import router as gift_cards_router
 from cauce.idempotency.router import router as idempotency_router
@@ -25,6 +27,7 @@ from cauce.logs import configure_logging
 from cauce.migrations.runner import open_database
 from cauce.notifications.router import router as notifications_router
 from cauce.partners.router import router as partners_router
+from cauce.payments.router import router as payments_router
 from cauce.registration.router import router as registration_router
 from cauce.transfers.router import router as transfers_router
 from cauce.users.router import router as users_router
@@ -41,6 +44,7 @@ ROUTERS = (
     transfers_router,
     notifications_router,
     withdrawals_router,
+    payments_router,
     benefits_router,
     auth_router,
     idempotency_router,
@@ -50,6 +54,8 @@ ROUTERS = (
     partners_router,
     users_router,
     registration_router,
+    disputes_router,
+    deletion_router,
     health_router,
 )
 

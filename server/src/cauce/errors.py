@@ -65,6 +65,15 @@ class ErrorCode(StrEnum):
     DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
     DEPOSIT_EXPIRED = "deposit_expired", 409
 
+    CASE_ALREADY_OPEN = "case_already_open", 409
+    CASE_LIMIT_EXCEEDED = "case_limit_exceeded", 409
+    CASE_ALREADY_RESOLVED = "case_already_resolved", 409
+
+    BALANCE_NOT_ZERO = "balance_not_zero", 409
+    CASE_PENDING = "case_pending", 409
+    DELETION_REQUESTED = "deletion_requested", 409
+    ERASURE_NOT_DUE = "erasure_not_due", 409
+
     BILLS_UNAVAILABLE = "bills_unavailable", 424
     BILLER_UNAVAILABLE = "biller_unavailable", 424
     BILLER_NOT_FOUND = "biller_not_found", 404
@@ -92,8 +101,8 @@ class ErrorCode(StrEnum):
     TOKEN_EXPIRED = "token_expired", 409
     TOKEN_CANCELLED = "token_cancelled", 409
     TOKEN_ALREADY_REDEEMED = "token_already_redeemed", 409
-    CURP_MISMATCH = "curp_mismatch", 422
 
+    ATM_SESSION_NOT_FOUND = "atm_session_not_found", 404
     ATM_SESSION_EXPIRED = "atm_session_expired", 409
     ATM_SESSION_USED = "atm_session_used", 409
     ATM_LIMIT_EXCEEDED = "atm_limit_exceeded", 422

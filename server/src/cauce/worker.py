@@ -20,6 +20,7 @@ from cauce.outbox.service import deliver_messages
 from cauce.registration.service import delete_expired_registration_tokens
 from cauce.registration.verification import delete_expired_codes
 from cauce.transfers.radar import delete_stale_presences
+from cauce.withdrawals.atm_sessions import delete_unused_atm_sessions
 
 logger = structlog.get_logger()
 
@@ -55,6 +56,7 @@ class Worker:
             delete_expired_sessions,
             delete_expired_codes,
             delete_expired_registration_tokens,
+            delete_unused_atm_sessions,
             delete_stale_presences,
         ):
             await self._database.run_write_transaction(delete_rows)

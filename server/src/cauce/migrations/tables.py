@@ -5,12 +5,15 @@ import cauce.auth.models
 import cauce.benefits.models
 import cauce.bills.models
 import cauce.cards.models
+import cauce.deletion.models
+import cauce.disputes.models
 import cauce.gift_cards.models
 import cauce.idempotency.models
 import cauce.ledger.models
 import cauce.notifications.models
 import cauce.outbox.models
 import cauce.partners.models
+import cauce.payments.models
 import cauce.registration.models
 import cauce.secret_key
 import cauce.transfers.models

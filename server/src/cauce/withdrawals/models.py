@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Column, ForeignKey, LargeBinary, Table
+from sqlalchemy import Boolean, Column, ForeignKey, LargeBinary, String, Table, Text
 
 from cauce.columns import ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
 
@@ -9,6 +9,8 @@ class WithdrawalChannel(StrEnum):
     STORE = "store"
     ATM = "atm"
     BRANCH = "branch"
+    # Pays for a purchase at any chain, and gives no cash.
+    PAYMENT = "payment"
 
 
 # A token's id, owner, amount and status are those of its movement, so they cannot disagree.
@@ -21,4 +23,18 @@ withdrawal_tokens = Table(
     Column("code_hash", LargeBinary, nullable=False, unique=True),
     Column("encrypted_code", LargeBinary, nullable=False),
     Column("expires_at", UtcDateTime, nullable=False),
+)
+
+atm_sessions = Table(
+    "atm_sessions",
+    metadata,
+    Column("id", ID_TYPE, primary_key=True),
+    Column("partner_id", ID_TYPE, ForeignKey("partners.id"), nullable=False),
+    # Not a secret: the ATM displays it, and it spends nothing.
+    Column("code", String(12), nullable=False, unique=True),
+    Column("location", Text, nullable=False),
+    Column("expires_at", UtcDateTime, nullable=False),
+    Column("is_cancelled", Boolean, nullable=False),
+    # The session's one order.
+    Column("movement_id", ID_TYPE, ForeignKey("movements.id"), unique=True),
 )

@@ -1,6 +1,7 @@
 """The holder's side of withdrawal tokens."""
 
-from datetime import datetime, timedelta
+from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import Row, bindparam, select
@@ -15,11 +16,14 @@ from cauce.ledger.models import FailureReason, MovementStatus, MovementType, hol
 from cauce.ledger.postings import NewMovement
 from cauce.partners.models import merchant_chains, partners
 from cauce.partners.service import get_chain
+from cauce.users.service import get_user
 from cauce.withdrawals.models import WithdrawalChannel, withdrawal_tokens
 from cauce.withdrawals.schemas import Token, TokenList, TokenStatus
 
 STORE_TOKEN_LIFETIME = timedelta(minutes=10)
-STORE_CODE_DIGIT_COUNT = 12
+BRANCH_TOKEN_LIFETIME = timedelta(hours=2)
+# The counterparty until a redemption names the branch.
+ANY_BRANCH_NAME = "Sucursal"
 CODE_PURPOSE = "withdrawal_code"
 
 _SELECT_TOKENS = select(
@@ -27,6 +31,7 @@ _SELECT_TOKENS = select(
     partners.c.name.label("chain_name"),
     merchant_chains.c.min_purchase_cents,
     movements.c.amount_cents,
+    holds.c.expires_at.label("hold_expires_at"),
     CURRENT_STATUS.label("movement_status"),
     CURRENT_FAILURE_REASON.label("failure_reason"),
 ).select_from(
@@ -37,20 +42,53 @@ _SELECT_TOKENS = select(
 _SELECT_TOKEN = _SELECT_TOKENS.where(
     movements.c.id == bindparam("token_id"), movements.c.account_id == bindparam("account_id")
 )
+# An ATM order has no code for the holder to show.
 _SELECT_ISSUED_TOKENS = _SELECT_TOKENS.where(
-    holds.c.account_id == bindparam("account_id"), IS_HOLD_ACTIVE
+    holds.c.account_id == bindparam("account_id"),
+    IS_HOLD_ACTIVE,
+    withdrawal_tokens.c.channel != WithdrawalChannel.ATM.value,
 ).order_by(holds.c.movement_id.desc())
 
 
-def hash_code(transaction: Transaction, chain_id: str, code: str) -> bytes:
-    """Hash `code` with its chain, so that no other partner can even find the token."""
-    return transaction.keyring.compute_hash(CODE_PURPOSE, chain_id, code)
+@dataclass(frozen=True)
+class TokenTerms:
+    channel: WithdrawalChannel
+    lifetime: timedelta
+    # What a partner must know besides the code to find the token: a chain id or a CURP.
+    scope: str
+    digit_count: int = 12
+    chain_id: str | None = None
+
+
+def hash_code(transaction: Transaction, scope: str, code: str) -> bytes:
+    """Hash `code` with its scope, so that nobody outside the scope can even find the token."""
+    return transaction.keyring.compute_hash(CODE_PURPOSE, scope, code)
+
+
+def issue_token(
+    transaction: Transaction, account: LockedAccount, movement: NewMovement, terms: TokenTerms
+) -> str:
+    """Reserve the amount and return the id that the token and its pending movement share."""
+    expires_at = transaction.now + terms.lifetime
+    movement_id = create_hold(transaction, account, movement, expires_at)
+    # Draw codes until one is new to the scope, so that a code never names two tokens.
+    while True:
+        code = generate_digits(terms.digit_count)
+        token = {
+            "movement_id": movement_id,
+            "channel": terms.channel,
+            "chain_id": terms.chain_id,
+            "code_hash": hash_code(transaction, terms.scope, code),
+            "encrypted_code": transaction.keyring.encrypt(CODE_PURPOSE, code),
+            "expires_at": expires_at,
+        }
+        if transaction.insert_if_absent(withdrawal_tokens, token):
+            return movement_id
 
 
 def issue_store_token(
     transaction: Transaction, account: LockedAccount, chain_id: str, amount_cents: int
 ) -> str:
-    """Reserve the amount and return the id that the token and its pending movement share."""
     chain = get_chain(transaction, chain_id)
     if amount_cents > chain.max_withdraw_cents:
         raise DomainError(
@@ -58,11 +96,16 @@ def issue_store_token(
             f"amountCents {amount_cents} exceeds the chain's limit of {chain.max_withdraw_cents}",
             {"limitCents": chain.max_withdraw_cents},
         )
-    expires_at = transaction.now + STORE_TOKEN_LIFETIME
     movement = NewMovement(MovementType.STORE_WITHDRAWAL, amount_cents, chain.name)
-    movement_id = create_hold(transaction, account, movement, expires_at)
-    _insert_store_token(transaction, movement_id, chain_id, expires_at)
-    return movement_id
+    terms = TokenTerms(WithdrawalChannel.STORE, STORE_TOKEN_LIFETIME, chain_id, chain_id=chain_id)
+    return issue_token(transaction, account, movement, terms)
+
+
+def issue_branch_token(transaction: Transaction, account: LockedAccount, amount_cents: int) -> str:
+    movement = NewMovement(MovementType.BRANCH_WITHDRAWAL, amount_cents, ANY_BRANCH_NAME)
+    curp = get_user(transaction, account.id).curp
+    terms = TokenTerms(WithdrawalChannel.BRANCH, BRANCH_TOKEN_LIFETIME, curp, digit_count=8)
+    return issue_token(transaction, account, movement, terms)
 
 
 def get_token(transaction: Transaction, account_id: str, token_id: str) -> Token:
@@ -90,30 +133,12 @@ def cancel_token(transaction: Transaction, account_id: str, token_id: str) -> To
     return get_token(transaction, account_id, token_id)
 
 
-def _insert_store_token(
-    transaction: Transaction, movement_id: str, chain_id: str, expires_at: datetime
-) -> None:
-    """Draw codes until one is new to the chain, so that a code never names two tokens."""
-    while True:
-        code = generate_digits(STORE_CODE_DIGIT_COUNT)
-        token = {
-            "movement_id": movement_id,
-            "channel": WithdrawalChannel.STORE,
-            "chain_id": chain_id,
-            "code_hash": hash_code(transaction, chain_id, code),
-            "encrypted_code": transaction.keyring.encrypt(CODE_PURPOSE, code),
-            "expires_at": expires_at,
-        }
-        if transaction.insert_if_absent(withdrawal_tokens, token):
-            return
-
-
-def _derive_status(movement_status: str, failure_reason: str | None) -> TokenStatus:
-    if movement_status == MovementStatus.PENDING:
-        return TokenStatus.ISSUED
-    if movement_status != MovementStatus.FAILED:
-        return TokenStatus.REDEEMED
-    return TokenStatus.EXPIRED if failure_reason == FailureReason.EXPIRED else TokenStatus.CANCELLED
+def _derive_status(row: Row[*tuple[Any, ...]]) -> TokenStatus:
+    if row.movement_status == MovementStatus.FAILED:
+        is_expired = row.failure_reason == FailureReason.EXPIRED
+        return TokenStatus.EXPIRED if is_expired else TokenStatus.CANCELLED
+    # An order that an ATM has taken is still pending, but its hold no longer expires.
+    return TokenStatus.ISSUED if row.hold_expires_at else TokenStatus.REDEEMED
 
 
 def _build_token(transaction: Transaction, row: Row[*tuple[Any, ...]]) -> Token:
@@ -125,6 +150,6 @@ def _build_token(transaction: Transaction, row: Row[*tuple[Any, ...]]) -> Token:
         amount_cents=row.amount_cents,
         code=transaction.keyring.decrypt(CODE_PURPOSE, row.encrypted_code),
         expires_at=row.expires_at,
-        status=_derive_status(row.movement_status, row.failure_reason),
+        status=_derive_status(row),
         movement_id=row.movement_id,
     )

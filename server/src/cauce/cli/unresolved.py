@@ -1,0 +1,25 @@
+from typing import Annotated
+
+import typer
+
+from cauce.cli.support import open_command_database
+from cauce.workflows import unresolved
+
+
+def list_unresolved_movements() -> None:
+    """Print each movement that awaits a partner's outcome as a JSON line, oldest first."""
+    with open_command_database() as database, database.begin_read() as transaction:
+        for movement in unresolved.list_unresolved_movements(transaction):
+            typer.echo(movement.model_dump_json())
+
+
+def settle_movement(
+    folio: Annotated[str, typer.Argument(metavar="FOLIO")],
+    delivered_cents: Annotated[
+        int, typer.Option(min=0, help="What the partner's records show as delivered; 0 for none.")
+    ],
+) -> None:
+    """End an unresolved movement: debit what was delivered, release the rest, and print it."""
+    with open_command_database() as database, database.begin_write() as transaction:
+        movement = unresolved.settle_movement(transaction, folio, delivered_cents)
+    typer.echo(movement.model_dump_json())

@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from cauce.payments.models import StoreQrStatus
+from cauce.schemas import AmountCents, ApiModel, DebitBody, ResourceId
+from cauce.withdrawals.schemas import Location, TokenCode
+
+
+class PaymentBody(DebitBody):
+    store_qr_id: ResourceId
+    amount_cents: AmountCents
+
+
+class PaymentCodeBody(DebitBody):
+    amount_cents: AmountCents
+
+
+class StoreScan(ApiModel):
+    type: Literal["store"]
+    store_qr_id: str
+    name: str
+    location: str | None
+    amount_cents: int | None = Field(description="Null if the holder chooses the amount.")
+
+
+class PaymentRedemptionBody(ApiModel):
+    code: TokenCode
+    amount_cents: AmountCents | None = Field(None, description="By default, the code's amount.")
+
+
+class RefundBody(ApiModel):
+    amount_cents: AmountCents | None = Field(None, description="By default, all that remains.")
+
+
+class StorePayment(ApiModel):
+    id: str
+    amount_cents: int
+    refunded_cents: int
+    folio: str
+    created_at: datetime
+
+
+class StoreQrBody(ApiModel):
+    amount_cents: AmountCents | None = Field(None, description="Absent for a static code.")
+    location: Location | None = None
+
+
+class StoreQr(ApiModel):
+    id: str
+    payload: str
+    amount_cents: int | None
+    expires_at: datetime | None
+    status: StoreQrStatus
+    payments: list[StorePayment] = Field(description="The latest 20, newest first.")
