@@ -5,6 +5,8 @@ const NATIVE_PACKAGES = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  'react-native-biometrics',
+  '@sentry/react-native',
   'react-native-capture-protection',
   'react-native-device-info',
   'react-native-get-random-values',

@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '../fakes';
+import { createFakeBiometrics } from '../fakes/biometrics';
 import { createFakeDeviceInfo } from '../fakes/deviceInfo';
 import { createFakePermissions } from '../fakes/permissions';
 import { createFakeStorage } from '../fakes/storage';
@@ -15,7 +16,11 @@ export const createBrowserAdapters = () => {
     secureStorage: createFakeStorage(createLocalStorageMap('secure')),
     cacheStorage: createFakeStorage(createLocalStorageMap('cache')),
     permissions: createFakePermissions(createLocalStorageMap('permission')),
-    deviceInfo: createFakeDeviceInfo(navigator.language),
+    deviceInfo: createFakeDeviceInfo(
+      navigator.language,
+      createLocalStorageMap('device'),
+    ),
+    biometrics: createFakeBiometrics(createLocalStorageMap('biometrics')),
     imageSharing: imageDownload,
     views: {
       ...fakes.views,

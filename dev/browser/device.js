@@ -18,6 +18,7 @@ const readQrCode = async () => {
 
 /** The controls of the simulated phone, for the simulator and for Playwright. */
 export const createDevice = ({
+  biometrics,
   clipboard,
   screenProtection,
   camera,
@@ -50,6 +51,7 @@ export const createDevice = ({
   return {
     camera,
     permissions,
+    biometrics,
     getNetworkMode,
     clipboard,
     screenProtection,

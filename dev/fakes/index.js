@@ -1,5 +1,7 @@
+import { createFakeBiometrics } from './biometrics';
 import { createFakeCamera } from './camera';
 import { createFakeClipboard } from './clipboard';
+import { createFakeCrashReports } from './crashReports';
 import { createFakeDeviceInfo } from './deviceInfo';
 import FakeDatePicker from './FakeDatePicker';
 import FakeLinearGradient from './FakeLinearGradient';
@@ -22,9 +24,11 @@ export const createFakeAdapters = () => {
     network: createFakeNetwork(),
     imageSharing: createFakeImageSharing(),
     deviceInfo: createFakeDeviceInfo(),
+    biometrics: createFakeBiometrics(),
     randomIds: createFakeRandomIds(),
     permissions: createFakePermissions(),
     clipboard: createFakeClipboard(),
+    crashReports: createFakeCrashReports(),
     screenProtection: createFakeScreenProtection(),
     camera,
     views: {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { createSimulatorClient } from './client';
+import BillerPanel from './panels/BillerPanel';
+import BiometricsPanel from './panels/BiometricsPanel';
 import CameraPanel from './panels/CameraPanel';
 import CashierPanel from './panels/CashierPanel';
 import ClockPanel from './panels/ClockPanel';
@@ -13,8 +15,15 @@ const client = createSimulatorClient('/api');
 
 // Each panel receives { client, device, samples }.
 const COLUMNS = [
-  { SamplesPanel, InstitutionPanel },
-  { MailboxPanel, CashierPanel, ClockPanel, PhonePanel, CameraPanel },
+  { SamplesPanel, InstitutionPanel, BillerPanel },
+  {
+    MailboxPanel,
+    CashierPanel,
+    ClockPanel,
+    PhonePanel,
+    BiometricsPanel,
+    CameraPanel,
+  },
 ];
 
 const Simulator = () => {

@@ -21,6 +21,19 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+export const createAnonymousPost = url => data => ({
+  method: 'POST',
+  url,
+  data,
+  isAnonymous: true,
+});
+
+/** The `transformResponse` of a call that e-mails a verification code. */
+export const toCodeDelivery = (delivery, { serverTimeMs }) => ({
+  ...delivery,
+  requestedAtMs: serverTimeMs,
+});
+
 /** The request of a money call, from the argument that useMoneyRequest passes. */
 export const createMoneyCall = (url, { idempotencyKey, ...data }) => ({
   method: 'POST',

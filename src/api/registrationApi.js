@@ -1,20 +1,10 @@
-import { api } from './api';
-
-const createAnonymousPost = url => data => ({
-  method: 'POST',
-  url,
-  data,
-  isAnonymous: true,
-});
+import { api, createAnonymousPost, toCodeDelivery } from './api';
 
 export const registrationApi = api.injectEndpoints({
   endpoints: build => ({
     checkCurp: build.mutation({
       query: createAnonymousPost('/register/check'),
-      transformResponse: (delivery, { serverTimeMs }) => ({
-        ...delivery,
-        requestedAtMs: serverTimeMs,
-      }),
+      transformResponse: toCodeDelivery,
     }),
     verifyCurp: build.mutation({
       query: createAnonymousPost('/register/verify'),

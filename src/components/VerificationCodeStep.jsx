@@ -15,17 +15,22 @@ const getCodeErrorKey = code =>
 
 /**
  * @typedef {object} CodeDelivery
- * @property {'sent' | 'daily_limit_reached' | 'no_email'} emailStatus
+ * @property {'sent' | 'daily_limit_reached' | 'no_email' | 'unavailable'} emailStatus
  * @property {string | null} maskedEmail
  * @property {number} requestedAtMs On the server's clock.
  * @property {boolean} isResend
  */
 
 /**
- * The `verificationCode` field of the enclosing Form, for a CodeDelivery. The
- * institution's code fits in every case. Other props go to AuthFormScreen.
+ * The `verificationCode` field of the enclosing Form, for a CodeDelivery. Other
+ * props go to AuthFormScreen.
  */
-const VerificationCodeStep = ({ delivery, onResend, ...screenProps }) => {
+const VerificationCodeStep = ({
+  delivery,
+  onResend,
+  acceptsInstitutionCode = true,
+  ...screenProps
+}) => {
   const { t } = useTranslation();
   const form = useForm();
   const validateCode = useValidator(getCodeErrorKey);
@@ -55,12 +60,14 @@ const VerificationCodeStep = ({ delivery, onResend, ...screenProps }) => {
       {isSent && (
         <ResendCodeButton onResend={onResend} requestedAtMs={requestedAtMs} />
       )}
-      <Notice
-        icon="home"
-        message={t('verification.institutionMessage')}
-        title={t(`verification.${emailStatus}.institutionTitle`)}
-        tone="navy"
-      />
+      {acceptsInstitutionCode && (
+        <Notice
+          icon="home"
+          message={t('verification.institutionMessage')}
+          title={t(`verification.${emailStatus}.institutionTitle`)}
+          tone="navy"
+        />
+      )}
     </AuthFormScreen>
   );
 };

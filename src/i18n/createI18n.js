@@ -12,6 +12,9 @@ const DEFAULT_LANGUAGE = 'es-MX';
 export const getLanguageForLocale = locale =>
   locale.startsWith('en') ? 'en' : DEFAULT_LANGUAGE;
 
+/** @returns {'es' | 'en'} The server's name for the current language. */
+export const getApiLanguage = ({ language }) => language.split('-')[0];
+
 /** Messages can use `{{value, money}}`, `shortMoney`, and each of DATE_PATTERNS. */
 export const createI18n = language => {
   const i18n = createInstance();

@@ -1,6 +1,8 @@
+import { biometrics } from './biometrics';
 import { cacheStorage } from './cacheStorage';
 import { clipboard } from './clipboard';
 import CodeScanner from './CodeScanner';
+import { crashReports } from './crashReports';
 import DatePicker from './DatePicker';
 import { deviceInfo } from './deviceInfo';
 import { imageSharing } from './imageSharing';
@@ -12,10 +14,13 @@ import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
 
 export { config } from './config';
+export { startCrashReports } from './crashReports';
 
 export const adapters = {
+  biometrics,
   cacheStorage,
   clipboard,
+  crashReports,
   deviceInfo,
   imageSharing,
   network,

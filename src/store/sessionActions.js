@@ -54,9 +54,13 @@ export const restoreSession =
 /** @returns {Promise<{error?: import('../api/errors').ApiError}>} */
 export const signIn =
   credentials =>
-  async (dispatch, _getState, { storage }) => {
+  async (dispatch, _getState, { adapters, storage }) => {
+    const device = await adapters.deviceInfo.getDevice();
     const { data, error } = await dispatch(
-      authApi.endpoints.login.initiate(credentials, UNTRACKED),
+      authApi.endpoints.login.initiate(
+        { ...credentials, ...device },
+        UNTRACKED,
+      ),
     );
     if (data) {
       const unresolvedRequest = await readUnresolvedRequest(
@@ -86,6 +90,19 @@ export const setPin =
       dispatch(userUpdated({ hasPin: true }));
     }
     return { error };
+  };
+
+/** @param {() => Promise<boolean>} verifyUser Shows the system's prompt. */
+export const unlockWithBiometrics =
+  verifyUser => async (dispatch, getState) => {
+    const refreshToken = selectRefreshToken(getState());
+    // The answer opens only the session that asked.
+    if (
+      (await verifyUser()) &&
+      selectRefreshToken(getState()) === refreshToken
+    ) {
+      dispatch(sessionUnlocked());
+    }
   };
 
 // The cached data opens at once. The server then confirms the PIN, because it

@@ -5,7 +5,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const initialState = {
   status: 'restoring',
-  /** `{ refreshToken, user }`, kept in the keychain. */
+  /** `{ refreshToken, user, isBiometricsEnabled }`, kept in the keychain. */
   credentials: null,
   /** Held in memory only, and discarded on lock. */
   accessToken: null,
@@ -33,6 +33,11 @@ export const sessionSlice = createSlice({
     userUpdated: (state, { payload: changes }) => {
       Object.assign(state.credentials.user, changes);
     },
+    biometricsChosen: (state, { payload: isEnabled }) => {
+      if (state.credentials) {
+        state.credentials.isBiometricsEnabled = isEnabled;
+      }
+    },
     sessionUnlocked: state => {
       if (state.credentials) {
         state.status = 'unlocked';
@@ -51,6 +56,9 @@ export const sessionSlice = createSlice({
   selectors: {
     selectAccessToken: state => state.accessToken,
     selectCredentials: state => state.credentials,
+    selectHasUnverifiedEmail: ({ credentials }) =>
+      Boolean(credentials?.user.email) &&
+      credentials.user.email !== credentials.user.verifiedEmail,
     selectRefreshToken: state => state.credentials?.refreshToken,
     selectSessionEndReason: state => state.endReason,
     selectSessionStatus: state => state.status,
@@ -60,6 +68,7 @@ export const sessionSlice = createSlice({
 
 export const {
   accessTokenRenewed,
+  biometricsChosen,
   sessionEnded,
   sessionLocked,
   sessionUnlocked,
@@ -70,6 +79,7 @@ export const {
 export const {
   selectAccessToken,
   selectCredentials,
+  selectHasUnverifiedEmail,
   selectRefreshToken,
   selectSessionEndReason,
   selectSessionStatus,

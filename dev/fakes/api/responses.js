@@ -21,6 +21,7 @@ export const DEFAULT_RESPONSES = {
   }),
   'POST /logout': createSuccess(),
   'PUT /me/pin': createSuccess(),
+  'PUT /me/language': createSuccess(),
   'GET /home': createSuccess(samples.home),
   'GET /chains': createSuccess({ items: [samples.chain] }),
   'GET /movements': createSuccess({

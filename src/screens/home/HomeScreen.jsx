@@ -16,6 +16,8 @@ import {
 } from '../../store/moneyRequestSlice';
 import { selectIsBalanceHidden } from '../../store/preferencesSlice';
 import { selectUser } from '../../store/sessionSlice';
+import BiometricsOffer from '../pin/BiometricsOffer';
+import AccountNotice from './AccountNotice';
 import ActiveTokenCard from './ActiveTokenCard';
 import BalanceCard from './BalanceCard';
 import DepositCard from './DepositCard';
@@ -73,6 +75,7 @@ const HomeScreen = () => {
           tone="pending"
         />
       )}
+      <AccountNotice account={home.account} />
       <BalanceCard home={home} isStale={isStale} />
       {home.deposits.map(deposit => (
         <DepositCard
@@ -85,11 +88,14 @@ const HomeScreen = () => {
       {activeTokens.map(token => (
         <ActiveTokenCard key={token.id} token={token} />
       ))}
-      <QuickActions isDisabled={!canMoveMoney} />
+      <QuickActions
+        isDisabled={!canMoveMoney || home.account.status === 'frozen'}
+      />
       <RecentMovements
         isAmountHidden={isAmountHidden}
         movements={home.movements}
       />
+      <BiometricsOffer />
     </Screen>
   );
 };

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import { Field, Form } from 'react-final-form';
+import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import CurrentPasswordField from '../../components/CurrentPasswordField';
 import ErrorNotice from '../../components/ErrorNotice';
-import PasswordField from '../../components/PasswordField';
+import ForgotPasswordButton from '../../components/ForgotPasswordButton';
 import Screen from '../../components/Screen';
-import TextButton from '../../components/TextButton';
 
 const PinPasswordStep = ({ header, error, onSubmit }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <Form onSubmit={onSubmit}>
@@ -30,21 +28,13 @@ const PinPasswordStep = ({ header, error, onSubmit }) => {
             {t('pin.passwordTitle')}
           </AppText>
           <AppText color="textSecondary">{t('pin.passwordMessage')}</AppText>
-          <Field
+          <CurrentPasswordField
             autoFocus
-            component={PasswordField}
-            label={t('common.password')}
             name="password"
             onSubmitEditing={() => handleSubmit()}
-            validate={password =>
-              password ? undefined : t('common.passwordRequired')
-            }
           />
           <ErrorNotice error={error} />
-          <TextButton
-            label={t('pin.forgotPassword')}
-            onPress={() => navigation.navigate('Help')}
-          />
+          <ForgotPasswordButton />
         </Screen>
       )}
     </Form>

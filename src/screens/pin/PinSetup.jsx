@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import IconTile from '../../components/IconTile';
 import PinEntry from '../../components/PinEntry';
-import Screen from '../../components/Screen';
+import SavedScreen from '../../components/SavedScreen';
 import PinPage from './PinPage';
 import PinPasswordStep from './PinPasswordStep';
 import { usePinSetup } from './usePinSetup';
@@ -16,19 +14,12 @@ const PinSetup = ({ header, onDone }) => {
 
   if (step === 'saved') {
     return (
-      <Screen
-        footer={<Button label={t('common.done')} onPress={onDone} />}
+      <SavedScreen
         header={header}
-        isCentered
-      >
-        <EmptyState
-          icon="check"
-          message={t('pin.savedMessage')}
-          role="status"
-          title={t('pin.savedTitle')}
-          tone="success"
-        />
-      </Screen>
+        message={t('pin.savedMessage')}
+        onDone={onDone}
+        title={t('pin.savedTitle')}
+      />
     );
   }
   if (step === 'password') {

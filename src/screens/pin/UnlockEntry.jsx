@@ -7,7 +7,7 @@ import PinEntry from '../../components/PinEntry';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { unlockSession } from '../../store/sessionActions';
 
-const UnlockEntry = () => {
+const UnlockEntry = ({ cornerAction, biometricsError }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -20,7 +20,8 @@ const UnlockEntry = () => {
 
   return (
     <PinEntry
-      errorMessage={useErrorMessage(error)}
+      cornerAction={cornerAction}
+      errorMessage={useErrorMessage(error ?? biometricsError)}
       onForgotPin={() => navigation.navigate('SetPin')}
       onSubmit={handleSubmit}
       prompt={t('pin.enter')}

@@ -8,11 +8,13 @@ import TextButton from '../../components/TextButton';
 import { selectUser } from '../../store/sessionSlice';
 import PinPage from './PinPage';
 import UnlockEntry from './UnlockEntry';
+import { useBiometricUnlock } from './useBiometricUnlock';
 
 const UnlockScreen = () => {
   const { t } = useTranslation();
   const { givenName } = useSelector(selectUser);
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const { error, promptUnlock, sensorType } = useBiometricUnlock();
 
   return (
     <PinPage
@@ -20,7 +22,17 @@ const UnlockScreen = () => {
       message={t('pin.unlockMessage')}
       title={t('pin.unlockTitle', { name: givenName })}
     >
-      <UnlockEntry />
+      <UnlockEntry
+        biometricsError={error}
+        cornerAction={
+          sensorType && (
+            <TextButton
+              label={t(`biometrics.${sensorType}.use`)}
+              onPress={promptUnlock}
+            />
+          )
+        }
+      />
       <TextButton
         label={t('pin.switchAccount')}
         onPress={() => setIsSigningOut(true)}

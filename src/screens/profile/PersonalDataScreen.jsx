@@ -4,16 +4,24 @@ import { useSelector } from 'react-redux';
 import DataRow from '../../components/DataRow';
 import HelpNotice from '../../components/HelpNotice';
 import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionTitle from '../../components/SectionTitle';
-import { selectUser } from '../../store/sessionSlice';
+import { selectHasUnverifiedEmail, selectUser } from '../../store/sessionSlice';
 import { formatCurp } from '../../utils/curp';
 import { formatDate } from '../../utils/dates';
 
-const PersonalDataScreen = () => {
+const PersonalDataScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const user = useSelector(selectUser);
+  const hasUnverifiedEmail = useSelector(selectHasUnverifiedEmail);
+  const emailText = hasUnverifiedEmail
+    ? t('personalData.unverifiedEmail', { email: user.email })
+    : user.email;
+  const emailActionKey = user.email
+    ? 'personalData.changeEmail'
+    : 'personalData.addEmail';
 
   return (
     <Screen header={<ScreenHeader title={t('personalData.title')} />}>
@@ -30,12 +38,19 @@ const PersonalDataScreen = () => {
       <ListGroup>
         <DataRow label={t('signIn.username')} value={user.username} />
         <DataRow
-          label={t('email.label')}
-          value={user.email ?? t('personalData.noEmail')}
-        />
-        <DataRow
           label={t('personalData.createdAt')}
           value={formatDate(user.createdAt, 'longDate', i18n.language)}
+        />
+        <DataRow
+          label={t('email.label')}
+          value={emailText ?? t('personalData.noEmail')}
+        />
+        <ListRow
+          icon="mail"
+          onPress={() => navigation.navigate('ChangeEmail')}
+          title={t(
+            hasUnverifiedEmail ? 'personalData.verifyEmail' : emailActionKey,
+          )}
         />
       </ListGroup>
       <HelpNotice

@@ -9,21 +9,19 @@ import Avatar from '../../components/Avatar';
 import BrandPanel from '../../components/BrandPanel';
 import Button from '../../components/Button';
 import Gradient from '../../components/Gradient';
-import ListGroup from '../../components/ListGroup';
-import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import SignOutSheet from '../../components/SignOutSheet';
 import { useAdapters } from '../../hooks/useAdapters';
 import { selectUser } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
-import LegalDocumentRow from '../legal/LegalDocumentRow';
-import LanguageSheet, { LANGUAGE_NAMES } from './LanguageSheet';
+import LanguageSheet from './LanguageSheet';
+import ProfileMenu from './ProfileMenu';
 
-const ProfileScreen = ({ navigation }) => {
-  const { t, i18n } = useTranslation();
+const ProfileScreen = () => {
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { deviceInfo } = useAdapters();
-  const { fullName, givenName, username, hasPin } = useSelector(selectUser);
+  const { fullName, givenName, username } = useSelector(selectUser);
   const [openSheet, setOpenSheet] = useState(null);
   const handleSheetClose = () => setOpenSheet(null);
 
@@ -51,36 +49,7 @@ const ProfileScreen = ({ navigation }) => {
           {t('profile.username', { username })}
         </AppText>
       </BrandPanel>
-      <ListGroup>
-        <ListRow
-          icon="user"
-          onPress={() => navigation.navigate('PersonalData')}
-          title={t('personalData.title')}
-        />
-        <ListRow
-          icon="key"
-          onPress={() => navigation.navigate('SetPin')}
-          title={t(hasPin ? 'profile.changePin' : 'profile.createPin')}
-          tone="navy"
-        />
-        <ListRow
-          icon="globe"
-          onPress={() => setOpenSheet('language')}
-          subtitle={LANGUAGE_NAMES[i18n.language]}
-          title={t('profile.language')}
-          tone="violet"
-        />
-      </ListGroup>
-      <ListGroup>
-        <ListRow
-          icon="help-circle"
-          onPress={() => navigation.navigate('Help')}
-          title={t('help.title')}
-          tone="pending"
-        />
-        <LegalDocumentRow documentName="terms" />
-        <LegalDocumentRow documentName="privacy" />
-      </ListGroup>
+      <ProfileMenu onLanguagePress={() => setOpenSheet('language')} />
       <Button
         label={t('signOut.label')}
         onPress={() => setOpenSheet('signOut')}

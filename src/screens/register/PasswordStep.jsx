@@ -11,7 +11,8 @@ import { getPasswordErrorKey } from '../../utils/password';
 const getConfirmationErrorKey = (confirmation, { password }) =>
   confirmation === password ? undefined : 'newPassword.errors.mismatch';
 
-const PasswordStep = screenProps => {
+/** A new password and its repetition, after `children`. Other props go to AuthFormScreen. */
+const PasswordStep = ({ passwordLabel, children, ...screenProps }) => {
   const { t } = useTranslation();
   const form = useForm();
   const confirmationRef = useRef(null);
@@ -26,6 +27,7 @@ const PasswordStep = screenProps => {
       title={t('register.password.title')}
       {...screenProps}
     >
+      {children}
       <Field name="password" validate={validatePassword}>
         {fieldProps => (
           <>
@@ -33,7 +35,7 @@ const PasswordStep = screenProps => {
               {...fieldProps}
               autoComplete="new-password"
               enterKeyHint="next"
-              label={t('common.password')}
+              label={passwordLabel ?? t('common.password')}
               onSubmitEditing={() => confirmationRef.current.focus()}
               submitBehavior="submit"
             />

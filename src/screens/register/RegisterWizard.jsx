@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
+
 import CurpStep from '../../components/CurpStep';
 import VerificationCodeStep from '../../components/VerificationCodeStep';
-import { useWizardBack } from '../../hooks/useWizardBack';
+import WizardBackGuard from '../../components/WizardBackGuard';
 import DetailsStep from './DetailsStep';
 import DocumentsStep from './DocumentsStep';
 import PasswordStep from './PasswordStep';
@@ -24,10 +24,7 @@ const RegisterWizard = ({ form, hasTypedData, registration }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { step, error, delivery, identity } = registration;
-  const { isConfirmingExit, confirmExit, cancelExit } = useWizardBack({
-    hasTypedData,
-    onPreviousStep: registration.goToPreviousStep,
-  });
+
   const screenProps = {
     error,
     progress: { stepNumber: STEP_NUMBERS[step], stepCount: STEP_COUNT },
@@ -59,17 +56,12 @@ const RegisterWizard = ({ form, hasTypedData, registration }) => {
         <DetailsStep identity={identity} {...screenProps} />
       )}
       {step === 'password' && <PasswordStep {...screenProps} />}
-      {isConfirmingExit && (
-        <ConfirmSheet
-          confirmLabel={t('register.exit.confirm')}
-          dismissLabel={t('register.exit.dismiss')}
-          icon="alert-triangle"
-          message={t('register.exit.message')}
-          onClose={cancelExit}
-          onConfirm={confirmExit}
-          title={t('register.exit.title')}
-        />
-      )}
+      <WizardBackGuard
+        hasTypedData={hasTypedData}
+        message={t('register.exit.message')}
+        onPreviousStep={registration.goToPreviousStep}
+        title={t('register.exit.title')}
+      />
     </>
   );
 };

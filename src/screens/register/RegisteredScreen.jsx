@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../components/AppText';
-import BrandPanel from '../../components/BrandPanel';
+
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import UsernameCard from '../../components/UsernameCard';
 import { spacing } from '../../theme';
 
 /** Route params: `username`, and `email` or null. Sign in is the screen below. */
@@ -34,14 +35,7 @@ const RegisteredScreen = ({ navigation, route }) => {
           {t('register.success.title')}
         </AppText>
       </View>
-      <BrandPanel style={styles.usernameCard}>
-        <AppText align="center" color="textOnDark">
-          {t('register.success.username')}
-        </AppText>
-        <AppText align="center" color="textOnDark" selectable variant="amount">
-          {username}
-        </AppText>
-      </BrandPanel>
+      <UsernameCard username={username} />
       {email && (
         <Notice
           icon="mail"
@@ -65,9 +59,4 @@ export default RegisteredScreen;
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', padding: spacing.xl },
   heading: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
-  usernameCard: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xl,
-  },
 });

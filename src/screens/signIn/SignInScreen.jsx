@@ -94,7 +94,11 @@ const SignInScreen = ({ navigation, route }) => {
           <View style={styles.links}>
             <TextButton
               label={t('signIn.forgotPassword')}
-              onPress={() => navigation.navigate('Help')}
+              onPress={() => navigation.navigate('Recovery')}
+            />
+            <TextButton
+              label={t('signIn.lostPhone')}
+              onPress={() => navigation.navigate('LostPhone')}
             />
             <TextButton
               label={t('signIn.noAccount')}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import LegalDocumentRow from '../legal/LegalDocumentRow';
+import { LANGUAGE_NAMES } from './LanguageSheet';
+
+const ROWS = {
+  PersonalData: { icon: 'user', tone: 'teal', titleKey: 'personalData.title' },
+  Security: { icon: 'key', tone: 'navy', titleKey: 'security.title' },
+  Phones: { icon: 'smartphone', tone: 'navy', titleKey: 'phones.title' },
+  Help: { icon: 'help-circle', tone: 'pending', titleKey: 'help.title' },
+};
+
+const ProfileMenu = ({ onLanguagePress }) => {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+
+  const renderRow = route => (
+    <ListRow
+      icon={ROWS[route].icon}
+      onPress={() => navigation.navigate(route)}
+      title={t(ROWS[route].titleKey)}
+      tone={ROWS[route].tone}
+    />
+  );
+
+  return (
+    <>
+      <ListGroup>
+        {renderRow('PersonalData')}
+        <ListRow
+          icon="globe"
+          onPress={onLanguagePress}
+          subtitle={LANGUAGE_NAMES[i18n.language]}
+          title={t('profile.language')}
+          tone="success"
+        />
+      </ListGroup>
+      <ListGroup>
+        {renderRow('Security')}
+        {renderRow('Phones')}
+        {renderRow('Help')}
+      </ListGroup>
+      <ListGroup>
+        <LegalDocumentRow documentName="terms" />
+        <LegalDocumentRow documentName="privacy" />
+      </ListGroup>
+    </>
+  );
+};
+
+export default ProfileMenu;

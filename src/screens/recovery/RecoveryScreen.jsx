@@ -1,0 +1,69 @@
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+
+import CurpStep from '../../components/CurpStep';
+import UsernameCard from '../../components/UsernameCard';
+import VerificationCodeStep from '../../components/VerificationCodeStep';
+import WizardBackGuard from '../../components/WizardBackGuard';
+import PasswordStep from '../register/PasswordStep';
+import RecoveredView from './RecoveredView';
+import { useRecovery } from './useRecovery';
+
+const FORM_STEPS = ['curp', 'code', 'password'];
+
+const RecoveryScreen = () => {
+  const { t } = useTranslation();
+  const recovery = useRecovery();
+  const { step, username } = recovery;
+  const screenProps = {
+    error: recovery.error,
+    progress: {
+      stepNumber: FORM_STEPS.indexOf(step) + 1,
+      stepCount: FORM_STEPS.length,
+    },
+  };
+
+  return (
+    <Form onSubmit={recovery.submitStep}>
+      {({ form, values }) => (
+        <>
+          {step === 'curp' && (
+            <CurpStep
+              message={t('recovery.message')}
+              title={t('recovery.title')}
+              {...screenProps}
+            />
+          )}
+          {step === 'code' && (
+            <VerificationCodeStep
+              delivery={recovery.delivery}
+              onResend={() => recovery.resendCode(form)}
+              {...screenProps}
+            />
+          )}
+          {step === 'password' && (
+            <PasswordStep
+              illustration={<UsernameCard username={username} />}
+              message={t('recovery.passwordMessage')}
+              submitLabel={t('recovery.submit')}
+              title={t('recovery.passwordTitle')}
+              {...screenProps}
+            />
+          )}
+          {step === 'recovered' && (
+            <RecoveredView
+              credentials={{ username, password: values.password }}
+              recoveryLimit={recovery.recoveryLimit}
+            />
+          )}
+          <WizardBackGuard
+            hasTypedData={step === 'curp' && Boolean(values.curp)}
+            onPreviousStep={recovery.goToPreviousStep}
+          />
+        </>
+      )}
+    </Form>
+  );
+};
+
+export default RecoveryScreen;
