@@ -163,7 +163,7 @@ def upgrade() -> None:
 
     op.create_table(
         "deletion_requests",
-        sa.Column("folio", sa.String(length=12), nullable=False),
+        sa.Column("folio", sa.String(length=14), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("requested_at", sa.DateTime(), nullable=False),
@@ -498,7 +498,7 @@ def upgrade() -> None:
     op.create_table(
         "dispute_cases",
         sa.Column("id", sa.String(length=32), nullable=False),
-        sa.Column("folio", sa.String(length=12), nullable=False),
+        sa.Column("folio", sa.String(length=14), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column("movement_id", sa.String(length=32), nullable=False),
         sa.Column("reason", sa.String(length=32), nullable=False),
