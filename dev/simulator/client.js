@@ -48,6 +48,7 @@ export const createSimulatorClient = apiUrl => {
     freezeAccount: curp => postResource(`/holders/${curp}/freeze`),
     unfreezeAccount: curp => postResource(`/holders/${curp}/unfreeze`),
     createDeposit: deposit => postResource('/deposits', deposit),
+    setBill: bill => postResource('/biller-gateway/bills', bill),
     issueVerificationCode: async curp =>
       (await postResource('/verification-codes', { curp })).verificationCode,
     redeemWithdrawal: (partner, redemption) =>

@@ -1,17 +1,24 @@
+import CaseScreen from '../screens/cases/CaseScreen';
+import CasesScreen from '../screens/cases/CasesScreen';
+import ReportProblemScreen from '../screens/cases/ReportProblemScreen';
 import CollectScreen from '../screens/collect/CollectScreen';
+import DeleteAccountScreen from '../screens/deletion/DeleteAccountScreen';
+import DeletionRequestedScreen from '../screens/deletion/DeletionRequestedScreen';
 import FailedRequestScreen from '../screens/moneyRequest/FailedRequestScreen';
 import PendingRequestScreen from '../screens/moneyRequest/PendingRequestScreen';
 import PinOfferScreen from '../screens/pin/PinOfferScreen';
 import SetPinScreen from '../screens/pin/SetPinScreen';
 import UnlockScreen from '../screens/pin/UnlockScreen';
 import MovementScreen from '../screens/receipt/MovementScreen';
-import StoreWithdrawalScreen from '../screens/withdraw/StoreWithdrawalScreen';
+
 import MainTabs from './MainTabs';
 import {
   INFORMATION_SCREENS,
   PROFILE_SCREENS,
   SIGNED_OUT_SCREENS,
 } from './accountScreens';
+import { CASH_SCREENS } from './cashScreens';
+import { BILL_SCREENS } from './billScreens';
 
 /** The screens that exist in each session status; the first one opens. */
 export const SCREENS_BY_SESSION_STATUS = {
@@ -26,13 +33,22 @@ export const SCREENS_BY_SESSION_STATUS = {
     SetPin: SetPinScreen,
     ...INFORMATION_SCREENS,
   },
+  deletionRequested: {
+    DeletionRequested: DeletionRequestedScreen,
+    ...INFORMATION_SCREENS,
+  },
   unlocked: {
     Tabs: MainTabs,
     Collect: CollectScreen,
-    StoreWithdrawal: StoreWithdrawalScreen,
+    ...BILL_SCREENS,
+    ...CASH_SCREENS,
     Movement: MovementScreen,
     PendingRequest: PendingRequestScreen,
     FailedRequest: FailedRequestScreen,
+    ReportProblem: ReportProblemScreen,
+    Cases: CasesScreen,
+    Case: CaseScreen,
+    DeleteAccount: DeleteAccountScreen,
     SetPin: SetPinScreen,
     ...PROFILE_SCREENS,
     ...INFORMATION_SCREENS,

@@ -1,6 +1,10 @@
 import auth from './auth.json';
+import cases from './cases.json';
+import bills from './bills.json';
 import common from './common.json';
+import deletion from './deletion.json';
 import errors from './errors.json';
+import help from './help.json';
 import home from './home.json';
 import legal from './legal.json';
 import movements from './movements.json';
@@ -8,12 +12,17 @@ import pin from './pin.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import register from './register.json';
+import scan from './scan.json';
 import withdraw from './withdraw.json';
 
 export const en = {
   ...auth,
+  ...bills,
+  ...cases,
   ...common,
+  ...deletion,
   ...errors,
+  ...help,
   ...home,
   ...legal,
   ...movements,
@@ -21,5 +30,6 @@ export const en = {
   ...profile,
   ...receipt,
   ...register,
+  ...scan,
   ...withdraw,
 };

@@ -13,7 +13,19 @@ const QUICK_ACTIONS = [
     labelKey: 'home.actions.withdraw',
     icon: 'dollar-sign',
     tone: 'teal',
-    route: 'StoreWithdrawal',
+    route: 'Withdraw',
+  },
+  {
+    labelKey: 'home.actions.pay',
+    icon: 'shopping-bag',
+    tone: 'navy',
+    route: 'Pay',
+  },
+  {
+    labelKey: 'home.actions.services',
+    icon: 'zap',
+    tone: 'pending',
+    route: 'Billers',
   },
 ];
 

@@ -13,6 +13,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import TextButton from '../../components/TextButton';
 import { useAdapters } from '../../hooks/useAdapters';
 import { colors, spacing } from '../../theme';
+import AtmNotice from '../withdraw/AtmNotice';
 import ReceiptCard from './ReceiptCard';
 
 const ReceiptView = ({ movement }) => {
@@ -59,11 +60,12 @@ const ReceiptView = ({ movement }) => {
       {movement.status === 'pending' && (
         <OfflineNotice message={t('receipt.offline')} />
       )}
+      {movement.details?.atmStage && <AtmNotice movement={movement} />}
       {/* The captured view needs an opaque background and its own native view. */}
       <View collapsable={false} ref={imageRef} style={styles.image}>
         <ReceiptCard movement={movement} />
       </View>
-      {movement.status === 'pending' && (
+      {movement.status === 'pending' && !movement.details?.atmStage && (
         <Notice
           icon="clock"
           message={t('receipt.pendingNotice', { context: movement.type })}
@@ -71,11 +73,14 @@ const ReceiptView = ({ movement }) => {
         />
       )}
       {movement.status === 'failed' && (
-        <Notice icon="shield" message={t('receipt.failedNotice')} />
+        <Notice
+          icon="shield"
+          message={t('receipt.failedNotice', { context: movement.type })}
+        />
       )}
       <TextButton
-        label={t('receipt.help')}
-        onPress={() => navigation.navigate('Help')}
+        label={t('cases.report')}
+        onPress={() => navigation.navigate('ReportProblem', { movement })}
       />
     </Screen>
   );

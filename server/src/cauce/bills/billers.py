@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select
 
 from cauce.bills.formats import extract_reference, matches_format
 from cauce.bills.models import billers
-from cauce.bills.schemas import Bill, Biller
+from cauce.bills.schemas import Bill, Biller, BillScan
 from cauce.database import Transaction
 from cauce.errors import DomainError, ErrorCode
 
@@ -34,13 +34,15 @@ def identify_bill(transaction: Transaction, biller_id: str, reference_text: str)
     return Bill(biller=biller, reference=reference)
 
 
-def match_barcode(transaction: Transaction, barcode: str) -> list[Bill]:
-    """Return a bill for every biller that could have printed `barcode`."""
-    return [
+def resolve_bill_scan(transaction: Transaction, _user_id: str, payload: str) -> BillScan | None:
+    """Return a match for every biller that could have printed the barcode."""
+    barcode = SEPARATOR_PATTERN.sub("", payload)
+    matches = [
         Bill(biller=biller, reference=reference)
         for biller in list_billers(transaction)
         if (reference := _read_barcode(biller, barcode))
     ]
+    return BillScan(type="bill", matches=matches) if matches else None
 
 
 def _is_reference(biller: Biller, digits: str) -> bool:

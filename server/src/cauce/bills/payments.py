@@ -10,7 +10,7 @@ from cauce.bills.gateway import BillerGateway, Paid, PaymentOrder
 from cauce.bills.models import bill_payments
 from cauce.bills.schemas import AmountDue, BillPaymentBody
 from cauce.database import Database, Transaction
-from cauce.errors import DomainError, ErrorCode
+from cauce.errors import CauceError, DomainError, ErrorCode
 from cauce.ledger.accounts import LockedAccount, lock_account
 from cauce.ledger.details import MovementDetails, update_details
 from cauce.ledger.history import get_movement
@@ -29,7 +29,7 @@ logger = structlog.get_logger()
 _IS_PAYMENT = bill_payments.c.movement_id == bindparam("payment_id")
 _INSERT_PAYMENT = insert(bill_payments)
 _UPDATE_PAYMENT = update(bill_payments).where(_IS_PAYMENT)
-_SELECT_PAYMENT = select(bill_payments).where(_IS_PAYMENT)
+_SELECT_ACCOUNT_ID = select(bill_payments.c.account_id).where(_IS_PAYMENT)
 _SELECT_PENDING_ORDER = (
     select(bill_payments, movements.c.amount_cents)
     .join(movements, movements.c.id == bill_payments.c.movement_id)
@@ -108,23 +108,35 @@ def settle_payment(
 
     The first outcome stands: a request, a worker and the operator may all report one.
     """
-    payment = transaction.execute(_SELECT_PAYMENT, {"payment_id": movement_id}).one()
-    account = lock_account(transaction, payment.account_id)
+    account_id = transaction.execute(_SELECT_ACCOUNT_ID, {"payment_id": movement_id}).scalar_one()
+    account = lock_account(transaction, account_id)
     movement = get_movement(transaction, account.id, movement_id)
     if movement.status != MovementStatus.PENDING:
         if (movement.status == MovementStatus.FAILED) != (confirmation_number is None):
             logger.error("bill_outcome_conflict", movement_id=movement_id, status=movement.status)
         return movement
 
-    if confirmation_number is None:
-        release_hold(transaction, account, movement_id, FailureReason.DECLINED)
-    else:
+    if confirmation_number is not None:
         details = MovementDetails(confirmation_number=confirmation_number)
         update_details(transaction, movement_id, details)
-        biller_account = f"biller:{payment.biller_id}"
-        capture_hold(transaction, account, movement_id, movement.amount_cents, biller_account)
-    transaction.execute(_UPDATE_PAYMENT, {"payment_id": movement_id, "next_attempt_at": None})
+    paid_cents = 0 if confirmation_number is None else movement.amount_cents
+    end_payment_hold(transaction, account, movement_id, paid_cents)
     return get_movement(transaction, account.id, movement_id)
+
+
+def end_payment_hold(
+    transaction: Transaction, account: LockedAccount, movement_id: str, paid_cents: int
+) -> None:
+    """Capture or release a pending payment, and stop resending it. No bill is paid in part."""
+    parameters = {"payment_id": movement_id}
+    order = transaction.execute(_SELECT_PENDING_ORDER, parameters).one()
+    if paid_cents == order.amount_cents:
+        capture_hold(transaction, account, movement_id, paid_cents, f"biller:{order.biller_id}")
+    elif paid_cents == 0:
+        release_hold(transaction, account, movement_id, FailureReason.DECLINED)
+    else:
+        raise CauceError(f"this bill settles for 0 or {order.amount_cents} cents, got {paid_cents}")
+    transaction.execute(_UPDATE_PAYMENT, {**parameters, "next_attempt_at": None})
 
 
 def _lease_due_payments(transaction: Transaction) -> list[str]:

@@ -1,0 +1,7 @@
+import BillDue from './BillDue';
+
+const BillDueScreen = ({ route: { params } }) => (
+  <BillDue billerId={params.billerId} reference={params.reference} />
+);
+
+export default BillDueScreen;
