@@ -2,9 +2,12 @@ import { tokenReceived } from '../store/offlineCacheSlice';
 import { api, createMoneyCall, createSuccessHandler, MONEY_TAGS } from './api';
 
 // The code is cached at once: the signal may be gone by the next request.
-const cacheToken = createSuccessHandler((token, { dispatch }) =>
-  dispatch(tokenReceived(token)),
-);
+export const cacheToken = createSuccessHandler((token, { dispatch }) => {
+  // An ATM order has no code for the holder to show.
+  if (token.channel !== 'atm') {
+    dispatch(tokenReceived(token));
+  }
+});
 
 export const withdrawalsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -9,6 +9,7 @@ import AppText from './AppText';
 import Chip from './Chip';
 import FieldError from './FieldError';
 import InputFrame from './InputFrame';
+import { getFieldError } from './TextField';
 
 const MAX_TEXT_LENGTH = 12;
 const PLACEHOLDER = '0';
@@ -23,7 +24,7 @@ const AmountField = ({ input, meta, presetsCents = [], onSubmitEditing }) => {
   const availableCents = useAvailableCents();
   const amountCents = parseAmount(input.value);
   // A limit is reported at once; unfinished text such as "0." only on leaving.
-  const errorMessage = amountCents || meta.touched ? meta.error : undefined;
+  const errorMessage = (amountCents && meta.error) || getFieldError(meta);
 
   return (
     <View style={styles.field}>

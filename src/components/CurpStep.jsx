@@ -13,6 +13,7 @@ import {
 } from '../utils/curp';
 import AppText from './AppText';
 import AuthFormScreen from './AuthFormScreen';
+import CurpScanButton from './CurpScanButton';
 import ScamNotice from './ScamNotice';
 import TextField from './TextField';
 
@@ -70,6 +71,7 @@ const CurpStep = ({ children, ...screenProps }) => {
         {...counterProps}
       />
       {children}
+      <CurpScanButton onCurp={input.onChange} />
       <ScamNotice />
     </AuthFormScreen>
   );

@@ -11,6 +11,7 @@ export const useErrorMessage = error => {
   }
   return t([`errors.${error.code}`, 'errors.internal_error'], {
     count: error.details?.attemptsLeft,
+    context: error.details?.format,
     replace: error.details,
   });
 };

@@ -5,10 +5,14 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { colors, shadows, spacing } from '../theme';
+import ScanTabButton from './ScanTabButton';
+
+const SCAN_BUTTON_INDEX = 2;
 
 const TABS = {
   Home: { icon: 'home', labelKey: 'tabs.home' },
   Movements: { icon: 'list', labelKey: 'tabs.movements' },
+  Card: { icon: 'credit-card', labelKey: 'card.tab' },
   Profile: { icon: 'user', labelKey: 'tabs.profile' },
 };
 
@@ -42,6 +46,8 @@ const TabBar = ({ state, navigation, insets }) => {
     );
   };
 
+  const tabs = state.routes.map(renderTab);
+
   return (
     <View
       role="tablist"
@@ -50,7 +56,9 @@ const TabBar = ({ state, navigation, insets }) => {
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },
       ]}
     >
-      {state.routes.map(renderTab)}
+      {tabs.slice(0, SCAN_BUTTON_INDEX)}
+      <ScanTabButton onPress={() => navigation.navigate('Scan')} />
+      {tabs.slice(SCAN_BUTTON_INDEX)}
     </View>
   );
 };

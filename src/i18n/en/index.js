@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import cases from './cases.json';
 import bills from './bills.json';
+import cards from './cards.json';
 import common from './common.json';
 import deletion from './deletion.json';
 import errors from './errors.json';
@@ -18,6 +19,7 @@ import withdraw from './withdraw.json';
 export const en = {
   ...auth,
   ...bills,
+  ...cards,
   ...cases,
   ...common,
   ...deletion,

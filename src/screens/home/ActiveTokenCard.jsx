@@ -7,7 +7,9 @@ import ListRow from '../../components/ListRow';
 import RemainingTime from '../../components/RemainingTime';
 import { useIsExpired } from '../../hooks/useServerClock';
 
-const ActiveTokenCard = ({ token: { amountCents, expiresAt, movementId } }) => {
+const ActiveTokenCard = ({
+  token: { amountCents, channel, expiresAt, movementId },
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -20,7 +22,7 @@ const ActiveTokenCard = ({ token: { amountCents, expiresAt, movementId } }) => {
         icon="clock"
         onPress={() => navigation.navigate('Movement', { movementId })}
         subtitle={<RemainingTime deadline={expiresAt} />}
-        title={t('home.tokenTitle', { amountCents })}
+        title={t('home.tokenTitle', { amountCents, context: channel })}
         tone="pending"
         trailing={
           <AppText color="link" variant="button">

@@ -27,6 +27,13 @@ const QUICK_ACTIONS = [
     tone: 'pending',
     route: 'Billers',
   },
+  {
+    labelKey: 'giftCards.action',
+    icon: 'gift',
+    tone: 'violet',
+    route: 'GiftCards',
+  },
+  { labelKey: 'card.tab', icon: 'credit-card', tone: 'navy', route: 'Card' },
 ];
 
 const QuickActions = ({ isDisabled }) => {

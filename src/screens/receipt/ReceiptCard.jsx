@@ -28,6 +28,8 @@ const ReceiptCard = ({ movement }) => {
     statusKey === 'completed'
       ? `receipt.completed.${type}`
       : `receipt.title.${statusKey}`,
+    { context: type },
+    { context: type },
   );
   useAnnouncement(title);
 

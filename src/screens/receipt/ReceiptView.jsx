@@ -14,6 +14,7 @@ import TextButton from '../../components/TextButton';
 import { useAdapters } from '../../hooks/useAdapters';
 import { colors, spacing } from '../../theme';
 import AtmNotice from '../withdraw/AtmNotice';
+import GiftCodeLink from '../giftCards/GiftCodeLink';
 import ReceiptCard from './ReceiptCard';
 
 const ReceiptView = ({ movement }) => {
@@ -57,6 +58,9 @@ const ReceiptView = ({ movement }) => {
       header={<ScreenHeader title={t('receipt.header')} />}
     >
       <ErrorNotice error={shareError} />
+      {movement.type === 'giftCard' && (
+        <GiftCodeLink movementId={movement.id} />
+      )}
       {movement.status === 'pending' && (
         <OfflineNotice message={t('receipt.offline')} />
       )}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
 import OfflineNotice from '../../components/OfflineNotice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -21,9 +22,11 @@ const TokenView = ({ token }) => {
   const isOffline = useSelector(selectIsOffline);
   const isExpired = useIsExpired(token.expiresAt);
   const [isCancelling, setIsCancelling] = useState(false);
-  const { amountCents, minPurchaseCents } = token;
+  const { amountCents, channel, minPurchaseCents } = token;
 
-  const header = <ScreenHeader title={t('token.header')} />;
+  const header = (
+    <ScreenHeader title={t('token.header', { context: channel })} />
+  );
   const doneButton = (
     <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   );
@@ -50,7 +53,7 @@ const TokenView = ({ token }) => {
           <TextButton
             color="error"
             isDisabled={isOffline}
-            label={t('token.cancel')}
+            label={t('token.cancel', { context: channel })}
             onPress={() => setIsCancelling(true)}
           />
         </>
@@ -60,12 +63,13 @@ const TokenView = ({ token }) => {
       <TokenCard token={token} />
       <OfflineNotice message={t('token.offline')} />
       <StepList
-        steps={[
-          t('token.stepPurchase', { minPurchaseCents }),
-          t('token.stepShow'),
-          t('token.stepCount'),
-        ]}
+        steps={['first', 'second', 'third'].map(step =>
+          t(`token.steps.${channel}.${step}`, { minPurchaseCents }),
+        )}
       />
+      {channel === 'branch' && (
+        <Notice icon="shield" message={t('token.branchWarning')} />
+      )}
       {isCancelling && (
         <CancelTokenSheet
           onClose={() => setIsCancelling(false)}

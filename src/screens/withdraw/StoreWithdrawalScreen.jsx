@@ -44,7 +44,7 @@ const StoreWithdrawalScreen = ({ navigation }) => {
       </Screen>
     );
   }
-  return <StoreWithdrawalForm chains={chains} header={header} />;
+  return <StoreWithdrawalForm chains={chains} />;
 };
 
 export default StoreWithdrawalScreen;

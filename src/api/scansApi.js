@@ -1,0 +1,11 @@
+import { api } from './api';
+
+export const scansApi = api.injectEndpoints({
+  endpoints: build => ({
+    resolveScan: build.mutation({
+      query: payload => ({ method: 'POST', url: '/scans', data: { payload } }),
+    }),
+  }),
+});
+
+export const { useResolveScanMutation } = scansApi;

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import { withdrawalsApi } from '../../api/withdrawalsApi';
+import AmountFormScreen from '../../components/AmountFormScreen';
+import Button from '../../components/Button';
+import CountdownPill from '../../components/CountdownPill';
+import EmptyState from '../../components/EmptyState';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useIsExpired } from '../../hooks/useServerClock';
+
+const PRESETS_CENTS = [20000, 50000, 100000, 200000];
+
+const AtmWithdrawalScreen = ({ navigation, route: { params } }) => {
+  const { t } = useTranslation();
+  const { atmSessionId, expiresAt, limitCents, location, multipleCents, name } =
+    params.scan;
+  const title = t('withdraw.atmHeader');
+
+  if (useIsExpired(expiresAt)) {
+    return (
+      <Screen
+        footer={
+          <Button
+            label={t('withdraw.atmScanAgain')}
+            onPress={() => navigation.goBack()}
+          />
+        }
+        header={<ScreenHeader title={title} />}
+        isCentered
+      >
+        <EmptyState
+          icon="clock"
+          message={t('withdraw.atmExpiredMessage')}
+          role="alert"
+          title={t('withdraw.atmExpiredTitle')}
+          tone="neutral"
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AmountFormScreen
+      endpoint={withdrawalsApi.endpoints.createWithdrawal}
+      getDebit={() => ({
+        title: t('withdraw.confirm', { location: location }),
+        body: { channel: 'atm', atmSessionId },
+      })}
+      getRules={() => ({
+        limitCents,
+        limitMessageKey: 'errors.atm_limit_exceeded',
+      })}
+      getSubmitError={amountCents =>
+        amountCents % multipleCents === 0
+          ? undefined
+          : t('errors.atm_amount_not_multiple', { multipleCents })
+      }
+      intro={
+        <ListGroup>
+          <ListRow
+            icon="monitor"
+            subtitle={name}
+            title={location}
+            tone="navy"
+            trailing={<CountdownPill deadline={expiresAt} />}
+          />
+        </ListGroup>
+      }
+      presetsCents={PRESETS_CENTS}
+      title={title}
+    >
+      <Notice icon="shield" message={t('withdraw.atmWarning')} />
+    </AmountFormScreen>
+  );
+};
+
+export default AtmWithdrawalScreen;
