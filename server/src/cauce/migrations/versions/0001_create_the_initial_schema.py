@@ -116,7 +116,7 @@ def upgrade() -> None:
         sa.Column("verified_email", sa.Text(), nullable=True),
         sa.Column("language", sa.String(length=32), nullable=False),
         sa.Column("username", sa.Text(), nullable=False),
-        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("pin_hash", sa.LargeBinary(), nullable=True),
         sa.Column("radar_visible", sa.Boolean(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
