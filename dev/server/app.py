@@ -7,7 +7,7 @@ from cauce.app import create_app
 from cauce.config import Settings
 from cauce.gateways import create_gateways
 from cauce.migrations.runner import migrate_database
-from dev.server import biller_gateway
+from dev.server import biller_gateway, support
 from dev.server.clock import AdjustableClock
 from dev.server.router import SimulatorState, router
 from dev.server.schemas import Samples
@@ -52,6 +52,7 @@ def create_dev_app(data_directory: Path, smtp_port: int, api_port: int) -> FastA
         mailbox_path=mailbox_path,
     )
     app.include_router(router)
+    app.include_router(support.router)
     app.state.biller_stand_in = biller_gateway.BillerStandIn()
     app.include_router(biller_gateway.router)
     return app

@@ -9,6 +9,8 @@ from cauce.registration.service import create_holder
 from cauce.users.service import NewUser
 from dev.server import history
 from dev.server.bills import create_bill_history
+from dev.server.cards import create_card_history
+from dev.server.cases import create_case_history
 from dev.server.institution import import_deposits
 from dev.server.schemas import NewDeposit, NewHolder
 
@@ -36,6 +38,8 @@ def create_sample_holder(database: Database, today: date, holder: NewHolder) -> 
         if holder.has_history:
             history.create_history(transaction, user_id, today)
             create_bill_history(transaction, user_id, today)
+            create_case_history(transaction, user_id, today)
+            create_card_history(transaction, user_id, today)
         if holder.balance_cents:
             history.collect_available_deposits(transaction, user_id)
 

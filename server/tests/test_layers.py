@@ -11,11 +11,12 @@ PACKAGE_DIRECTORY = Path(cauce.__file__).parent
 # Every `router` module belongs to the first layer, whatever its package.
 LAYERS = [
     {"api", "app", "cli", "gateways", "migrations", "worker"},
-    {"imports", "workflows"},
+    {"deletion", "imports", "workflows"},
     {
         "benefits",
         "bills",
         "cards",
+        "disputes",
         "gift_cards",
         "payments",
         "registration",
@@ -26,7 +27,7 @@ LAYERS = [
     {"auth", "notifications", "partners", "users"},
     {"idempotency", "outbox"},
     {"attempts", "clock", "columns", "config", "crypto", "curp", "database", "errors"}
-    | {"batching", "logs", "schemas", "secret_key", "text", "__init__"},
+    | {"batching", "folios", "logs", "schemas", "secret_key", "text", "__init__"},
 ]
 LAYER_INDEXES = {name: index for index, names in enumerate(LAYERS) for name in names}
 MODULES = {

@@ -2,6 +2,8 @@ from hypothesis import HealthCheck, seed, settings
 from hypothesis.stateful import run_state_machine_as_test
 
 from tests.state_machine.benefit_rules import BenefitRules
+from tests.state_machine.bill_rules import BillRules
+from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
 from tests.support.server import Server, build_settings
 
@@ -14,7 +16,7 @@ SETTINGS = settings(
 )
 
 
-class WalletMachine(BenefitRules, StoreWithdrawalRules):
+class WalletMachine(DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules):
     """A new operation adds its rules class to these bases."""
 
 

@@ -8,7 +8,8 @@ from cauce.ledger.accounts import LockedAccount
 from cauce.ledger.models import MovementType
 from cauce.ledger.postings import NewMovement, post_credit
 from cauce.text import fold_text
-from cauce.users.models import users
+from cauce.users.models import UserStatus, users
+from cauce.users.service import get_user
 
 _deposits = benefit_deposits.c
 _IS_EXPIRED = (_deposits.status == DepositStatus.AVAILABLE.value) & (
@@ -51,6 +52,8 @@ def list_uncollected_deposits(transaction: Transaction, user_id: str) -> list[De
 
 def collect_deposit(transaction: Transaction, account: LockedAccount, deposit_id: str) -> str:
     """Credit the deposit and return the movement id."""
+    if get_user(transaction, account.id).status == UserStatus.DELETION_REQUESTED:
+        raise DomainError(ErrorCode.DELETION_REQUESTED, "Account is blocked by a deletion request")
     parameters = {"user_id": account.id, "deposit_id": deposit_id, "now": transaction.now}
     deposit = transaction.find_model(Deposit, _LOCK_DEPOSIT, parameters)
     if deposit is None:

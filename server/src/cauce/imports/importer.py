@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import Table
 
+from cauce.database import Transaction
 from cauce.imports.columns import Column
 from cauce.imports.reader import Values
 
@@ -33,6 +34,8 @@ class Importer:
     should_update: Callable[[Record, Record], bool] = allow_update
     # The field, in centavos, that the summary adds up.
     amount_field: str | None = None
+    # Runs in the transaction of each written batch.
+    finish_batch: Callable[[Transaction, Sequence[Record]], None] | None = None
 
     def get_key(self, record: Record) -> tuple[Any, ...]:
         return tuple(record[name] for name in self.key_fields)

@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from cauce.deletion.erasure import clear_erased_roster_emails
 from cauce.imports.cells import parse_boolean, parse_curp_cell, parse_email_cell, parse_text
 from cauce.imports.columns import Column
 from cauce.imports.dates import parse_datetime
@@ -74,5 +75,6 @@ ROSTER_IMPORTER = Importer(
     columns=ROSTER_COLUMNS,
     build_record=_build_roster_entry,
     key_fields=["curp"],
+    finish_batch=clear_erased_roster_emails,
     compared_fields={name: name for name in ("full_name", "birth_date", "email", "accepted")},
 )

@@ -95,3 +95,5 @@ def _write_batch(transaction: Transaction, importer: Importer, batch: Sequence[C
     if update_parameters:
         conditions = [table.c[name] == bindparam(f"stored_{name}") for name in importer.key_fields]
         transaction.execute(update(table).where(*conditions), update_parameters)
+    if importer.finish_batch:
+        importer.finish_batch(transaction, [change.record for change in batch])

@@ -1,6 +1,5 @@
 """Double-entry postings, and the movements that describe them to the holder."""
 
-import secrets
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -8,13 +7,13 @@ from sqlalchemy import bindparam, insert, update
 
 from cauce.crypto import generate_id
 from cauce.database import Transaction
+from cauce.folios import FOLIO_ALPHABET as FOLIO_ALPHABET
+from cauce.folios import insert_with_folio
 from cauce.ledger.accounts import LockedAccount, require_debit_allowed
 from cauce.ledger.details import MovementDetails
 from cauce.ledger.models import MovementStatus, MovementType, accounts, ledger_entries, movements
 from cauce.ledger.notifications import notify_completion
 
-# Crockford's base 32, which has no letter that reads as a digit.
-FOLIO_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 FEE_ACCOUNT = "fees"
 
 _INSERT_ENTRY = insert(ledger_entries)
@@ -43,11 +42,6 @@ class Entry:
     amount_cents: int
 
 
-def _generate_folio() -> str:
-    text = "".join(FOLIO_ALPHABET[byte % len(FOLIO_ALPHABET)] for byte in secrets.token_bytes(10))
-    return f"{text[:4]}-{text[4:8]}-{text[8:]}"
-
-
 def create_movement(
     transaction: Transaction, account: LockedAccount, movement: NewMovement, status: MovementStatus
 ) -> str:
@@ -63,8 +57,7 @@ def create_movement(
         "status": status,
         "created_at": transaction.now,
     }
-    while not transaction.insert_if_absent(movements, values | {"folio": _generate_folio()}):
-        pass
+    insert_with_folio(transaction, movements, values)
     if status == MovementStatus.COMPLETED:
         notify_completion(
             transaction,

@@ -25,7 +25,8 @@ users = Table(
     Column("verified_email", Text),
     Column("language", ENUM_TYPE, nullable=False),
     Column("username", Text, nullable=False, unique=True),
-    Column("password_hash", Text, nullable=False),
+    # NULL once the holder's data is erased.
+    Column("password_hash", Text),
     Column("pin_hash", LargeBinary),
     Column("radar_visible", Boolean, nullable=False, default=False),
     Column("status", ENUM_TYPE, nullable=False),

@@ -1,0 +1,22 @@
+from cauce.api.callers import Holder
+from cauce.api.routing import create_router
+from cauce.disputes import service
+from cauce.disputes.schemas import Case, CaseBody, CaseList
+from cauce.schemas import ResourceId
+
+router = create_router("disputes")
+
+
+@router.post("/cases")
+async def open_case(body: CaseBody, holder: Holder) -> Case:
+    return await holder.run_write(service.open_case, body)
+
+
+@router.get("/cases")
+async def list_cases(holder: Holder) -> CaseList:
+    return await holder.run_read(service.list_cases)
+
+
+@router.get("/cases/{case_id}")
+async def get_case(case_id: ResourceId, holder: Holder) -> Case:
+    return await holder.run_read(service.get_case, case_id)
