@@ -1,7 +1,9 @@
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
-import { adapters, config } from './src/native';
+import { adapters, config, startCrashReports } from './src/native';
+
+startCrashReports(config.sentryDsn);
 
 const Root = () => <App adapters={adapters} config={config} />;
 

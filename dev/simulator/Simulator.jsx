@@ -7,15 +7,23 @@ import CashierPanel from './panels/CashierPanel';
 import ClockPanel from './panels/ClockPanel';
 import InstitutionPanel from './panels/InstitutionPanel';
 import MailboxPanel from './panels/MailboxPanel';
+import OnlineShopPanel from './panels/OnlineShopPanel';
 import PhonePanel from './panels/PhonePanel';
 import SamplesPanel from './panels/SamplesPanel';
+import SupportPanel from './panels/SupportPanel';
 import { usePolling } from './usePolling';
 
 const client = createSimulatorClient('/api');
 
 // Each panel receives { client, device, samples }.
 const COLUMNS = [
-  { SamplesPanel, InstitutionPanel, BillerPanel },
+  {
+    SamplesPanel,
+    OnlineShopPanel,
+    InstitutionPanel,
+    SupportPanel,
+    BillerPanel,
+  },
   {
     MailboxPanel,
     CashierPanel,

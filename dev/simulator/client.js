@@ -48,9 +48,22 @@ export const createSimulatorClient = apiUrl => {
     freezeAccount: curp => postResource(`/holders/${curp}/freeze`),
     unfreezeAccount: curp => postResource(`/holders/${curp}/unfreeze`),
     createDeposit: deposit => postResource('/deposits', deposit),
+    getSupportQueue: () => getResource('/support/queue'),
+    resolveCase: (folio, answer) =>
+      postResource(`/support/cases/${folio}/resolve`, answer),
+    eraseAccount: folio => postResource(`/support/deletions/${folio}/erase`),
     setBill: bill => postResource('/biller-gateway/bills', bill),
     issueVerificationCode: async curp =>
       (await postResource('/verification-codes', { curp })).verificationCode,
+    authorizeCardPurchase: (processor, purchase) =>
+      postAsPartner(processor, '/card/authorizations', purchase),
+    /** @param {'capture' | 'reverse' | 'refund'} action */
+    settleCardPurchase: (processor, authorizationId, action, amountCents) =>
+      postAsPartner(
+        processor,
+        `/card/authorizations/${authorizationId}/${action}`,
+        { amountCents },
+      ),
     redeemWithdrawal: (partner, redemption) =>
       postAsPartner(partner, '/withdrawals/redeem', redemption),
   };

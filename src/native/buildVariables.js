@@ -16,6 +16,11 @@ const BUILD_VARIABLES = [
     expectedFormat: 'an e-mail address',
     isValid: value => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(value),
   },
+  {
+    name: 'CAUCE_SENTRY_DSN',
+    expectedFormat: 'an https:// DSN or nothing',
+    isValid: value => /^(https:\/\/\w+@\S+\/\d+)?$/.test(value),
+  },
 ];
 
 const BUILD_VARIABLE_NAMES = BUILD_VARIABLES.map(({ name }) => name);

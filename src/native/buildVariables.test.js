@@ -27,6 +27,7 @@ describe('validateReleaseVariables', () => {
     ['CAUCE_SUPPORT_PHONE', 'ayuda@example.com'],
     ['CAUCE_SUPPORT_EMAIL', ''],
     ['CAUCE_SUPPORT_EMAIL', 'example.com'],
+    ['CAUCE_SENTRY_DSN', 'http://key@sentry.example.org/1'],
   ])('rejects %s="%s"', (name, value) => {
     const environment = { ...VALID_ENVIRONMENT, [name]: value };
 

@@ -3,8 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import ErrorBoundary from '../screens/crash/ErrorBoundary';
 import { selectIsAppActive } from '../store/connectionSlice';
-import { selectSessionStatus } from '../store/sessionSlice';
+import { selectSessionStatus, selectUser } from '../store/sessionSlice';
 import { colors } from '../theme';
 import PrivacyCover from './PrivacyCover';
 import { SCREENS_BY_SESSION_STATUS } from './screens';
@@ -17,9 +18,18 @@ const NAVIGATION_THEME = {
 };
 const SCREEN_OPTIONS = { headerShown: false };
 
+// A deletion request replaces every screen that follows the lock.
+const selectRouteStatus = state => {
+  const status = selectSessionStatus(state);
+  return status !== 'locked' &&
+    selectUser(state)?.status === 'deletionRequested'
+    ? 'deletionRequested'
+    : status;
+};
+
 const Routes = () => {
   useAppLifecycle();
-  const status = useSelector(selectSessionStatus);
+  const status = useSelector(selectRouteStatus);
   const isAppActive = useSelector(selectIsAppActive);
   const screens = SCREENS_BY_SESSION_STATUS[status];
 
@@ -28,13 +38,15 @@ const Routes = () => {
   return (
     <>
       {screens && (
-        <NavigationContainer key={status} theme={NAVIGATION_THEME}>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            {Object.entries(screens).map(([name, component]) => (
-              <Stack.Screen component={component} key={name} name={name} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <ErrorBoundary key={status}>
+          <NavigationContainer theme={NAVIGATION_THEME}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+              {Object.entries(screens).map(([name, component]) => (
+                <Stack.Screen component={component} key={name} name={name} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ErrorBoundary>
       )}
       {(!screens || !isAppActive) && <PrivacyCover />}
     </>

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton, renderApp } from '../../../test/renderApp';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
 
 const openHelp = async () => {
   await renderApp();
@@ -11,7 +16,7 @@ const openHelp = async () => {
 describe('Help', () => {
   it.each([
     ['Llamar', 'tel:8000000000'],
-    ['Enviar correo', 'mailto:ayuda@example.com'],
+    ['Escribir', 'mailto:ayuda@example.com'],
   ])('"%s" opens %s', async (label, url) => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     await openHelp();
@@ -29,5 +34,34 @@ describe('Help', () => {
 
     expect(screen.getByText(/No pudimos abrir la llamada/)).toBeOnTheScreen();
     expect(screen.getByText('800 000 0000')).toBeOnTheScreen();
+  });
+
+  it('finds a question by a word of its answer, without accents', async () => {
+    await openHelp();
+
+    typeText('Busca tu duda', 'INSCRIPCION');
+
+    expect(screen.getByText('No encuentran mi CURP')).toBeOnTheScreen();
+    expect(screen.queryByText('Olvidé mi NIP')).not.toBeOnTheScreen();
+  });
+
+  it('shows only the questions of the chosen category', async () => {
+    await openHelp();
+
+    await pressControl('radio', 'Engaños');
+
+    expect(screen.getByText(/^Me llamaron/)).toBeOnTheScreen();
+    expect(screen.queryByText('Olvidé mi NIP')).not.toBeOnTheScreen();
+  });
+
+  it('keeps one answer open at a time', async () => {
+    await openHelp();
+    await pressButton('Olvidé mi NIP');
+
+    await pressButton('No encuentran mi CURP');
+
+    expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(
+      /No encuentran mi CURP/,
+    );
   });
 });

@@ -1,0 +1,9 @@
+export const createFakeCrashReports = () => {
+  const reportedErrors = [];
+  return {
+    reportError: error => {
+      reportedErrors.push(error);
+    },
+    reportedErrors,
+  };
+};
