@@ -2,10 +2,12 @@ import os
 from contextlib import closing
 
 import pytest
+from typer.testing import CliRunner
 
+from cauce.cli.main import app
 from tests.support.databases import PostgresqlStorage, SqliteStorage
 from tests.support.factories import create_chain, create_holder
-from tests.support.server import Server, build_settings
+from tests.support.server import SECRET_KEY, Server, build_settings
 from tests.support.smtp_sink import SmtpSink
 
 
@@ -70,3 +72,18 @@ def chain(server):
 def smtp_sink():
     with closing(SmtpSink()) as sink:
         yield sink
+
+
+@pytest.fixture
+def environment(settings):
+    return {"CAUCE_DATABASE_URL": settings.database_url, "CAUCE_SECRET_KEY": SECRET_KEY}
+
+
+@pytest.fixture
+def run_command(environment):
+    def invoke_command(*arguments, **overrides):
+        return CliRunner().invoke(
+            app, arguments, env=environment | overrides, catch_exceptions=False
+        )
+
+    return invoke_command

@@ -18,8 +18,13 @@ def settle_movement(
     delivered_cents: Annotated[
         int, typer.Option(min=0, help="What the partner's records show as delivered; 0 for none.")
     ],
+    confirmation_number: Annotated[
+        str | None, typer.Option(help="The biller's confirmation number, for the receipt.")
+    ] = None,
 ) -> None:
     """End an unresolved movement: debit what was delivered, release the rest, and print it."""
     with open_command_database() as database, database.begin_write() as transaction:
-        movement = unresolved.settle_movement(transaction, folio, delivered_cents)
+        movement = unresolved.settle_movement(
+            transaction, folio, delivered_cents, confirmation_number
+        )
     typer.echo(movement.model_dump_json())

@@ -5,6 +5,8 @@ from typing import Annotated
 
 from pydantic import Field, StringConstraints
 
+from cauce.bills.billers import resolve_bill_scan
+from cauce.bills.schemas import BillScan
 from cauce.database import Transaction
 from cauce.errors import DomainError, ErrorCode
 from cauce.payments.schemas import StoreScan
@@ -16,7 +18,7 @@ from cauce.withdrawals.schemas import AtmScan
 # The capacity of the largest QR code.
 MAX_PAYLOAD_LENGTH = 7089
 
-Scan = Annotated[AtmScan | StoreScan, Field(discriminator="type")]
+Scan = Annotated[AtmScan | StoreScan | BillScan, Field(discriminator="type")]
 # Takes the user id and the payload. Returns None for a payload of another kind, and raises
 # DomainError for an unusable one of its own kind.
 Resolver = Callable[[Transaction, str, str], Scan | None]
@@ -25,6 +27,7 @@ Resolver = Callable[[Transaction, str, str], Scan | None]
 RESOLVERS: Sequence[Resolver] = (
     resolve_atm_scan,
     resolve_store_scan,
+    resolve_bill_scan,
 )
 
 
