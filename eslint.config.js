@@ -1,6 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 const NATIVE_PACKAGES = [
+  '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
@@ -9,9 +10,11 @@ const NATIVE_PACKAGES = [
   '@sentry/react-native',
   'react-native-capture-protection',
   'react-native-device-info',
+  'react-native-geolocation-service',
   'react-native-get-random-values',
   'react-native-keychain',
   'react-native-linear-gradient',
+  'react-native-maps',
   'react-native-permissions',
   'react-native-share',
   'react-native-view-shot',

@@ -10,12 +10,13 @@ import { createLocalStorageMap } from './localStorageMap';
 
 /** The fakes, with state that survives a reload as it survives an app restart. */
 export const createBrowserAdapters = () => {
-  const fakes = createFakeAdapters();
+  const fakes = createFakeAdapters(
+    createFakePermissions(createLocalStorageMap('permission')),
+  );
   return {
     ...fakes,
     secureStorage: createFakeStorage(createLocalStorageMap('secure')),
     cacheStorage: createFakeStorage(createLocalStorageMap('cache')),
-    permissions: createFakePermissions(createLocalStorageMap('permission')),
     deviceInfo: createFakeDeviceInfo(
       navigator.language,
       createLocalStorageMap('device'),

@@ -22,7 +22,10 @@ export const createDevice = ({
   clipboard,
   screenProtection,
   camera,
+  location,
   network,
+  notifications,
+  push,
   permissions,
 }) => {
   const settings = createLocalStorageMap('device');
@@ -50,6 +53,9 @@ export const createDevice = ({
 
   return {
     camera,
+    location,
+    notifications,
+    push,
     permissions,
     biometrics,
     getNetworkMode,

@@ -1,4 +1,5 @@
 import { createFakeBiometrics } from './biometrics';
+import TileMap from '../../src/components/map/TileMap';
 import { createFakeCamera } from './camera';
 import { createFakeClipboard } from './clipboard';
 import { createFakeCrashReports } from './crashReports';
@@ -6,8 +7,11 @@ import { createFakeDeviceInfo } from './deviceInfo';
 import FakeDatePicker from './FakeDatePicker';
 import FakeLinearGradient from './FakeLinearGradient';
 import { createFakeImageSharing } from './imageSharing';
+import { createFakeLocation } from './location';
 import { createFakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
 import { createFakePermissions } from './permissions';
+import { createFakePush } from './push';
 import { createFakeRandomIds } from './randomIds';
 import { createFakeScreenProtection } from './screenProtection';
 import { createFakeStorage } from './storage';
@@ -16,7 +20,7 @@ import { createFakeStorage } from './storage';
  * Creates the `adapters` prop of App, in memory and without the DOM. Each fake
  * also has controls for tests; `camera` controls `views.CodeScanner`.
  */
-export const createFakeAdapters = () => {
+export const createFakeAdapters = (permissions = createFakePermissions()) => {
   const { CodeScanner, ...camera } = createFakeCamera();
   return {
     secureStorage: createFakeStorage(),
@@ -26,7 +30,10 @@ export const createFakeAdapters = () => {
     deviceInfo: createFakeDeviceInfo(),
     biometrics: createFakeBiometrics(),
     randomIds: createFakeRandomIds(),
-    permissions: createFakePermissions(),
+    permissions,
+    location: createFakeLocation(),
+    notifications: createFakeNotifications(permissions),
+    ...createFakePush(),
     clipboard: createFakeClipboard(),
     crashReports: createFakeCrashReports(),
     screenProtection: createFakeScreenProtection(),
@@ -35,6 +42,7 @@ export const createFakeAdapters = () => {
       CodeScanner,
       DatePicker: FakeDatePicker,
       LinearGradient: FakeLinearGradient,
+      StreetMap: TileMap,
     },
   };
 };

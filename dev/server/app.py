@@ -9,6 +9,7 @@ from cauce.gateways import create_gateways
 from cauce.migrations.runner import migrate_database
 from dev.server import biller_gateway, support
 from dev.server.clock import AdjustableClock
+from dev.server.neighbors import keep_neighbors_present
 from dev.server.router import SimulatorState, router
 from dev.server.schemas import Samples
 from dev.server.seed import seed_database
@@ -55,4 +56,5 @@ def create_dev_app(data_directory: Path, smtp_port: int, api_port: int) -> FastA
     app.include_router(support.router)
     app.state.biller_stand_in = biller_gateway.BillerStandIn()
     app.include_router(biller_gateway.router)
+    app.middleware("http")(keep_neighbors_present)
     return app

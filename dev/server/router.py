@@ -14,6 +14,7 @@ from cauce.workflows import freeze
 from dev.server import institution, schemas
 from dev.server.clock import AdjustableClock
 from dev.server.holders import create_sample_holder
+from dev.server.neighbors import NeighborTransfer, send_from_neighbor
 
 
 @dataclass(frozen=True)
@@ -88,6 +89,11 @@ async def freeze_account(curp: str, state: State) -> None:
 @router.post("/holders/{curp}/unfreeze", status_code=204)
 async def unfreeze_account(curp: str, state: State) -> None:
     await state.database.run_write_transaction(freeze.unfreeze_account, curp)
+
+
+@router.post("/neighbor-transfers", status_code=204)
+async def create_neighbor_transfer(body: NeighborTransfer, state: State) -> None:
+    await state.database.run_write_transaction(send_from_neighbor, body)
 
 
 @router.post("/verification-codes")

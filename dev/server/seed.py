@@ -12,8 +12,10 @@ from cauce.imports.roster import ROSTER_IMPORTER
 from cauce.imports.runner import import_file
 from cauce.partners.service import create_partner
 from cauce.schemas import ApiModel
+from dev.server.cards import stock_gift_codes
 from dev.server.holders import create_sample_holder
 from dev.server.institution import import_deposits
+from dev.server.neighbors import create_neighbors, create_transfer_history
 from dev.server.schemas import (
     NewDeposit,
     NewHolder,
@@ -37,12 +39,18 @@ def seed_database(database: Database, today: date) -> Samples:
     ]
     import_file(database, ROSTER_IMPORTER, ROSTER_PATH)
     import_catalog_file(database, SAMPLE_DIRECTORY / "billers.toml")
+    import_catalog_file(database, SAMPLE_DIRECTORY / "gift_card_brands.toml")
+    stock_gift_codes(database)
     people = _read_people()
     for person in people:
         if person.login:
             holder = NewHolder(curp=person.curp, login=person.login, has_history=person.has_history)
             create_sample_holder(database, today, holder)
     import_deposits(database, today, _read_models("deposits.json", NewDeposit))
+    create_neighbors(database, today)
+    for person in people:
+        if person.login and person.has_history:
+            create_transfer_history(database, today, person.login.username)
     return Samples(people=people, partners=partners)
 
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { createSimulatorClient } from './client';
+import AtmPanel from './panels/AtmPanel';
 import BillerPanel from './panels/BillerPanel';
 import BiometricsPanel from './panels/BiometricsPanel';
 import CameraPanel from './panels/CameraPanel';
@@ -8,8 +9,12 @@ import ClockPanel from './panels/ClockPanel';
 import InstitutionPanel from './panels/InstitutionPanel';
 import MailboxPanel from './panels/MailboxPanel';
 import OnlineShopPanel from './panels/OnlineShopPanel';
+import NotificationsPanel from './panels/NotificationsPanel';
 import PhonePanel from './panels/PhonePanel';
+import RadarPanel from './panels/RadarPanel';
 import SamplesPanel from './panels/SamplesPanel';
+import StorePaymentPanel from './panels/StorePaymentPanel';
+import TellerPanel from './panels/TellerPanel';
 import SupportPanel from './panels/SupportPanel';
 import { usePolling } from './usePolling';
 
@@ -21,12 +26,17 @@ const COLUMNS = [
     SamplesPanel,
     OnlineShopPanel,
     InstitutionPanel,
+    RadarPanel,
+    NotificationsPanel,
     SupportPanel,
     BillerPanel,
   },
   {
     MailboxPanel,
     CashierPanel,
+    StorePaymentPanel,
+    AtmPanel,
+    TellerPanel,
     ClockPanel,
     PhonePanel,
     BiometricsPanel,

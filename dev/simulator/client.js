@@ -39,6 +39,11 @@ export const createSimulatorClient = apiUrl => {
     });
 
   return {
+    getAsPartner: (partner, path) =>
+      sendRequest('GET', `/partner${path}`, undefined, {
+        Authorization: `Bearer ${partner.apiKey}`,
+      }),
+    postAsPartner,
     getSamples: () => getResource('/samples'),
     getClock: () => getResource('/clock'),
     advanceClock: seconds => postResource('/clock/advance', { seconds }),
@@ -48,6 +53,7 @@ export const createSimulatorClient = apiUrl => {
     freezeAccount: curp => postResource(`/holders/${curp}/freeze`),
     unfreezeAccount: curp => postResource(`/holders/${curp}/unfreeze`),
     createDeposit: deposit => postResource('/deposits', deposit),
+    sendFromNeighbor: transfer => postResource('/neighbor-transfers', transfer),
     getSupportQueue: () => getResource('/support/queue'),
     resolveCase: (folio, answer) =>
       postResource(`/support/cases/${folio}/resolve`, answer),

@@ -15,6 +15,7 @@ def test_home_of_a_new_holder_is_empty(server):
         "nextDeposit": None,
         "activeTokens": [],
         "movements": [],
+        "inbox": {"lastSequence": 0, "unreadCount": 0},
     }
 
 

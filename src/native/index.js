@@ -1,4 +1,6 @@
 import { biometrics } from './biometrics';
+import { Platform } from 'react-native';
+
 import { cacheStorage } from './cacheStorage';
 import { clipboard } from './clipboard';
 import CodeScanner from './CodeScanner';
@@ -7,11 +9,15 @@ import DatePicker from './DatePicker';
 import { deviceInfo } from './deviceInfo';
 import { imageSharing } from './imageSharing';
 import LinearGradient from './LinearGradient';
+import { location } from './location';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { randomIds } from './randomIds';
 import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
+import StreetMap from './StreetMap';
+import { createPollingPushGateway } from '../push/createPollingPushGateway';
 
 export { config } from './config';
 export { startCrashReports } from './crashReports';
@@ -23,10 +29,13 @@ export const adapters = {
   crashReports,
   deviceInfo,
   imageSharing,
+  createPushGateway: store => createPollingPushGateway(store, Platform.OS),
+  location,
   network,
+  notifications,
   permissions,
   randomIds,
   screenProtection,
   secureStorage,
-  views: { CodeScanner, DatePicker, LinearGradient },
+  views: { CodeScanner, DatePicker, LinearGradient, StreetMap },
 };

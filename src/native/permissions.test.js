@@ -1,5 +1,15 @@
 import { Platform } from 'react-native';
-import { check, openSettings, request } from 'react-native-permissions';
+import {
+  check,
+  checkLocationAccuracy,
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  request,
+  requestLocationAccuracy,
+  requestMultiple,
+  requestNotifications,
+} from 'react-native-permissions';
 import { permissions } from './permissions';
 
 jest.mock('react-native-permissions', () =>
@@ -42,4 +52,70 @@ describe.each([
 
     expect(openSettings).toHaveBeenLastCalledWith('application');
   });
+});
+
+describe('location on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it.each([
+    ['granted', 'granted', 'granted'],
+    ['denied', 'granted', 'limited'],
+    ['denied', 'denied', 'denied'],
+    ['blocked', 'blocked', 'blocked'],
+  ])(
+    'maps fine "%s" and coarse "%s" to "%s"',
+    async (fine, coarse, expectedStatus) => {
+      const statuses = {
+        'android.permission.ACCESS_FINE_LOCATION': fine,
+        'android.permission.ACCESS_COARSE_LOCATION': coarse,
+      };
+      checkMultiple.mockResolvedValueOnce(statuses);
+      requestMultiple.mockResolvedValueOnce(statuses);
+
+      expect(await permissions.checkPermission('location')).toBe(
+        expectedStatus,
+      );
+      expect(await permissions.requestPermission('location')).toBe(
+        expectedStatus,
+      );
+      expect(requestMultiple).toHaveBeenLastCalledWith(Object.keys(statuses));
+    },
+  );
+});
+
+describe('location on iOS', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('reports reduced accuracy as "limited"', async () => {
+    check.mockResolvedValueOnce('granted');
+    checkLocationAccuracy.mockResolvedValueOnce('reduced');
+
+    expect(await permissions.checkPermission('location')).toBe('limited');
+  });
+
+  it('asks for full accuracy once the permission is granted', async () => {
+    request.mockResolvedValueOnce('granted');
+    requestLocationAccuracy.mockResolvedValueOnce('full');
+
+    expect(await permissions.requestPermission('location')).toBe('granted');
+    expect(requestLocationAccuracy).toHaveBeenLastCalledWith({
+      purposeKey: 'RadarAccuracy',
+    });
+  });
+
+  it('does not ask for accuracy after a refusal', async () => {
+    request.mockResolvedValueOnce('blocked');
+    requestLocationAccuracy.mockClear();
+
+    expect(await permissions.requestPermission('location')).toBe('blocked');
+    expect(requestLocationAccuracy).not.toHaveBeenCalled();
+  });
+});
+
+it('checks and requests the notification permission', async () => {
+  checkNotifications.mockResolvedValueOnce({ status: 'denied' });
+  requestNotifications.mockResolvedValueOnce({ status: 'blocked' });
+
+  expect(await permissions.checkPermission('notifications')).toBe('denied');
+  expect(await permissions.requestPermission('notifications')).toBe('blocked');
 });

@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useMoneyRequestOutcome } from '../hooks/useMoneyRequestOutcome';
+import { usePushNotifications } from '../push/usePushNotifications';
+import CardScreen from '../screens/card/CardScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import MovementsScreen from '../screens/movements/MovementsScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
+import { usePresencePublisher } from '../screens/transfer/usePresencePublisher';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -15,11 +18,14 @@ const renderTabBar = props => <TabBar {...props} />;
 const MainTabs = () => {
   // The tabs stay mounted under every other screen while the app is unlocked.
   useMoneyRequestOutcome();
+  usePushNotifications();
+  usePresencePublisher();
 
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen component={HomeScreen} name="Home" />
       <Tab.Screen component={MovementsScreen} name="Movements" />
+      <Tab.Screen component={CardScreen} name="Card" />
       <Tab.Screen component={ProfileScreen} name="Profile" />
     </Tab.Navigator>
   );

@@ -19,6 +19,7 @@ import {
 } from './accountScreens';
 import { CASH_SCREENS } from './cashScreens';
 import { BILL_SCREENS } from './billScreens';
+import { TRANSFER_SCREENS } from './transferScreens';
 import { CARD_SCREENS } from './cardScreens';
 
 /** The screens that exist in each session status; the first one opens. */
@@ -42,6 +43,7 @@ export const SCREENS_BY_SESSION_STATUS = {
     Tabs: MainTabs,
     Collect: CollectScreen,
     ...BILL_SCREENS,
+    ...TRANSFER_SCREENS,
     ...CARD_SCREENS,
     ...CASH_SCREENS,
     Movement: MovementScreen,

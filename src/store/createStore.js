@@ -5,6 +5,7 @@ import { api } from '../api/api';
 import { connectionSlice } from './connectionSlice';
 import { createJsonStorage } from './jsonStorage';
 import { moneyRequestSlice } from './moneyRequestSlice';
+import { notificationsSlice } from './notificationsSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { createPersistenceMiddleware } from './persistence';
 import { erasePinCopy } from './pinStorage';
@@ -18,6 +19,7 @@ const combinedReducer = combineSlices(
   api,
   connectionSlice,
   moneyRequestSlice,
+  notificationsSlice,
   offlineCacheSlice,
   preferencesSlice,
   sessionSlice,
@@ -34,7 +36,7 @@ const rootReducer = (state, action) => {
 };
 
 const createSignOutMiddleware =
-  storage =>
+  ({ adapters, storage }) =>
   ({ dispatch }) =>
   next =>
   action => {
@@ -42,6 +44,7 @@ const createSignOutMiddleware =
     if (sessionEnded.match(action)) {
       dispatch(api.util.resetApiState());
       erasePinCopy(storage);
+      adapters.notifications.clearNotifications();
     }
     return result;
   };
@@ -71,7 +74,7 @@ export const createStore = ({ adapters, config }) => {
       getDefaultMiddleware({ thunk: { extraArgument } }).concat(
         api.middleware,
         createPersistenceMiddleware(storage),
-        createSignOutMiddleware(storage),
+        createSignOutMiddleware(extraArgument),
       ),
   });
 };

@@ -1,4 +1,5 @@
 import { selectClockOffsetMs } from './connectionSlice';
+import { selectPushState } from './notificationsSlice';
 import {
   selectActiveTokens,
   selectCachedHome,
@@ -16,6 +17,7 @@ const PERSISTED_ITEMS = [
   { key: 'credentials', area: 'secure', select: selectCredentials },
   { key: 'activeTokens', area: 'secure', select: selectStoredTokens },
   { key: 'home', area: 'cache', select: selectCachedHome },
+  { key: 'push', area: 'cache', select: selectPushState },
   { key: 'movementPage', area: 'cache', select: selectCachedMovementPage },
 ];
 

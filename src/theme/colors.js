@@ -15,6 +15,8 @@ export const colors = {
   inputBorder: '#848F9F',
   selectedFill: '#EFF6FF',
   receiptBand: '#D6E8F7',
+  // The background of the bundled map tiles.
+  mapLand: '#E8F0F5',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',
 

@@ -21,6 +21,8 @@ export const DEFAULT_RESPONSES = {
   }),
   'POST /logout': createSuccess(),
   'PUT /me/pin': createSuccess(),
+  'PUT /me/device': createSuccess(),
+  'GET /notifications': createSuccess({ items: [], nextCursor: null }),
   'PUT /me/language': createSuccess(),
   'GET /home': createSuccess(samples.home),
   'GET /chains': createSuccess({ items: [samples.chain] }),

@@ -9,11 +9,13 @@ import help from './help.json';
 import home from './home.json';
 import legal from './legal.json';
 import movements from './movements.json';
+import notifications from './notifications.json';
 import pin from './pin.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import register from './register.json';
 import scan from './scan.json';
+import transfer from './transfer.json';
 import withdraw from './withdraw.json';
 
 export const en = {
@@ -28,10 +30,12 @@ export const en = {
   ...home,
   ...legal,
   ...movements,
+  ...notifications,
   ...pin,
   ...profile,
   ...receipt,
   ...register,
   ...scan,
+  ...transfer,
   ...withdraw,
 };

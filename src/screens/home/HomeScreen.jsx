@@ -18,6 +18,7 @@ import { selectIsBalanceHidden } from '../../store/preferencesSlice';
 import { selectUser } from '../../store/sessionSlice';
 import BiometricsOffer from '../pin/BiometricsOffer';
 import AccountNotice from './AccountNotice';
+import NotificationBell from '../notifications/NotificationBell';
 import ActiveTokenCard from './ActiveTokenCard';
 import BalanceCard from './BalanceCard';
 import DepositCard from './DepositCard';
@@ -43,6 +44,7 @@ const HomeScreen = () => {
       <AppText role="heading" style={styles.greeting} variant="header">
         {t('home.greeting', { name: givenName })}
       </AppText>
+      <NotificationBell />
     </HeaderBar>
   );
 

@@ -28,6 +28,12 @@ const QUICK_ACTIONS = [
     route: 'Billers',
   },
   {
+    labelKey: 'home.actions.send',
+    icon: 'send',
+    tone: 'success',
+    route: 'Radar',
+  },
+  {
     labelKey: 'giftCards.action',
     icon: 'gift',
     tone: 'violet',

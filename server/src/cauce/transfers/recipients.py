@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, select
 
 from cauce.database import Transaction
 from cauce.errors import DomainError, ErrorCode
-from cauce.transfers.schemas import ReceiveCode, Recipient
+from cauce.transfers.schemas import ReceiveCode, RecipientScan
 from cauce.users.aliases import build_alias
 from cauce.users.models import UserStatus, users
 from cauce.users.service import get_user
@@ -66,10 +66,14 @@ def authorize_recipient(
     }
 
 
-def resolve_recipient(transaction: Transaction, sender_id: str, token: str) -> Recipient:
-    claim = decode_recipient_token(transaction, token)
-    aliases = authorize_recipient(transaction, sender_id, claim)
-    return Recipient(recipient_token=token, alias=aliases[claim.user_id])
+def resolve_recipient_scan(
+    transaction: Transaction, user_id: str, payload: str
+) -> RecipientScan | None:
+    if not payload.startswith(TOKEN_PREFIX):
+        return None
+    claim = decode_recipient_token(transaction, payload)
+    aliases = authorize_recipient(transaction, user_id, claim)
+    return RecipientScan(type="recipient", recipient_token=payload, alias=aliases[claim.user_id])
 
 
 def issue_receive_code(transaction: Transaction, user_id: str) -> ReceiveCode:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 
 from pydantic import Field
 
@@ -17,6 +18,10 @@ class Position(ApiModel):
 class Recipient(ApiModel):
     recipient_token: str
     alias: str
+
+
+class RecipientScan(Recipient):
+    type: Literal["recipient"]
 
 
 class NearbyHolder(Recipient):

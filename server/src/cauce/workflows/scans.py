@@ -12,13 +12,15 @@ from cauce.errors import DomainError, ErrorCode
 from cauce.payments.schemas import StoreScan
 from cauce.payments.store_qr import resolve_store_scan
 from cauce.schemas import ApiModel
+from cauce.transfers.recipients import resolve_recipient_scan
+from cauce.transfers.schemas import RecipientScan
 from cauce.withdrawals.atm_sessions import resolve_atm_scan
 from cauce.withdrawals.schemas import AtmScan
 
 # The capacity of the largest QR code.
 MAX_PAYLOAD_LENGTH = 7089
 
-Scan = Annotated[AtmScan | StoreScan | BillScan, Field(discriminator="type")]
+Scan = Annotated[AtmScan | RecipientScan | StoreScan | BillScan, Field(discriminator="type")]
 # Takes the user id and the payload. Returns None for a payload of another kind, and raises
 # DomainError for an unusable one of its own kind.
 Resolver = Callable[[Transaction, str, str], Scan | None]
@@ -26,6 +28,7 @@ Resolver = Callable[[Transaction, str, str], Scan | None]
 # Tried in order, so the loosest format comes last.
 RESOLVERS: Sequence[Resolver] = (
     resolve_atm_scan,
+    resolve_recipient_scan,
     resolve_store_scan,
     resolve_bill_scan,
 )

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import Touchable from '../../components/Touchable';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
+import { colors, spacing, tones } from '../../theme';
+import {
+  getNotificationAppearance,
+  getNotificationDestination,
+  getNotificationText,
+} from '../../utils/notifications';
+
+const NotificationRow = ({ notification, isFirstOfDay, isNew }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatDay = useRelativeDate('movements.day');
+  const { icon, tone } = getNotificationAppearance(notification);
+  const { title, body } = getNotificationText(notification, t);
+  const destination = getNotificationDestination(notification);
+  const Container = destination ? Touchable : View;
+
+  return (
+    <View style={styles.container}>
+      {isFirstOfDay && (
+        <AppText
+          color="textSecondary"
+          role="heading"
+          style={styles.day}
+          variant="overline"
+        >
+          {formatDay(notification.createdAt)}
+        </AppText>
+      )}
+      <Container
+        onPress={destination && (() => navigation.navigate(...destination))}
+      >
+        <Card style={styles.card}>
+          {isNew && (
+            <View
+              style={[styles.bar, { backgroundColor: tones[tone].foreground }]}
+            />
+          )}
+          <IconTile icon={icon} isRound size={42} tone={tone} />
+          <View style={styles.text}>
+            <AppText variant="strong">{title}</AppText>
+            <AppText color="label" variant="bodySmall">
+              {body}
+            </AppText>
+            <View style={styles.details}>
+              <AppText color="textSecondary" variant="caption">
+                {t('notifications.time', { date: notification.createdAt })}
+              </AppText>
+              {isNew && <Badge label={t('notifications.new')} tone="teal" />}
+            </View>
+          </View>
+          {destination && (
+            <Icon color={colors.textSecondary} name="chevron-right" />
+          )}
+        </Card>
+      </Container>
+    </View>
+  );
+};
+
+export default memo(NotificationRow);
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  day: { marginVertical: spacing.sm },
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    overflow: 'hidden',
+    padding: 14,
+  },
+  bar: { bottom: 0, left: 0, position: 'absolute', top: 0, width: 4 },
+  text: { flex: 1, gap: 2 },
+  details: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+});

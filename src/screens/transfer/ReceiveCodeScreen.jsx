@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useGetReceiveCodeQuery } from '../../api/transfersApi';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import CountdownPill from '../../components/CountdownPill';
+import LoadingScreen from '../../components/LoadingScreen';
+import Notice from '../../components/Notice';
+import OfflineNotice from '../../components/OfflineNotice';
+import QrCode from '../../components/QrCode';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { useIsExpired } from '../../hooks/useServerClock';
+import { spacing } from '../../theme';
+import NotificationPermissionNotice from '../notifications/NotificationPermissionNotice';
+import { useIncomingTransfer } from './useIncomingTransfer';
+
+const SKELETON_BLOCK_HEIGHTS = [380, 72];
+
+const ReceiveCodeScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { data: code, error, refetch } = useGetReceiveCodeQuery();
+  const isExpired = useIsExpired(code?.expiresAt);
+  const movementId = useIncomingTransfer()?.movementId;
+  const header = <ScreenHeader title={t('receive.header')} />;
+
+  useEffect(() => {
+    if (isExpired) {
+      refetch();
+    }
+  }, [isExpired, refetch]);
+
+  useEffect(() => {
+    if (movementId) {
+      navigation.replace('Movement', { movementId });
+    }
+  }, [movementId, navigation]);
+
+  if (!code || isExpired) {
+    return (
+      <LoadingScreen
+        blockHeights={SKELETON_BLOCK_HEIGHTS}
+        error={error}
+        errorTitle={t('receive.loadFailed')}
+        header={header}
+        onRetry={refetch}
+      />
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      }
+      header={header}
+    >
+      <OfflineNotice message={t('receive.offline')} />
+      <Card style={styles.card}>
+        <AppText align="center" color="textSecondary" variant="bodySmall">
+          {t('receive.aliasLabel')}
+        </AppText>
+        <AppText align="center" testID="own-alias" variant="title">
+          {code.alias}
+        </AppText>
+        <QrCode label={t('receive.qrLabel')} value={code.recipientToken} />
+        <CountdownPill deadline={code.expiresAt} />
+      </Card>
+      <Notice icon="shield" message={t('receive.explanation')} tone="navy" />
+      <NotificationPermissionNotice />
+    </Screen>
+  );
+};
+
+export default ReceiveCodeScreen;
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.xs },
+});
