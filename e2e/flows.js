@@ -13,6 +13,10 @@ export const openTab = (phone, name) =>
 export const openCollect = phone =>
   phone.page.getByRole('button', { name: /^Cobrar / }).click();
 
+/** Presses a card of the Withdraw or Pay menu, whose name goes on with its steps. */
+export const pressMethod = (phone, title) =>
+  phone.page.getByRole('button', { name: title }).click();
+
 /** From Home, fills the store withdrawal form. */
 export const fillStoreWithdrawal = async (
   phone,
@@ -20,6 +24,7 @@ export const fillStoreWithdrawal = async (
   chain = SMALL_CHAIN,
 ) => {
   await phone.pressButton('Retirar');
+  await pressMethod(phone, 'En tienda');
   await phone.page.getByRole('radio', { name: chain }).click();
   await phone.getField('Cantidad en pesos').fill(amountText);
 };

@@ -1,3 +1,4 @@
+import { fillStoreWithdrawal } from './flows';
 import { expect, LARGE_CHAIN, Phone, SMALL_CHAIN, test } from './support';
 
 const getPanel = (page, name) => page.getByRole('region', { name });
@@ -155,9 +156,7 @@ test("scans the phone's QR as the cashier", async ({ page, simulator }) => {
   const frame = getPhoneFrame(page);
   const phone = new Phone(frame);
   await phone.signIn(holder);
-  await phone.pressButton('Retirar');
-  await frame.getByRole('radio', { name: LARGE_CHAIN }).click();
-  await phone.getField('Cantidad en pesos').fill('500');
+  await fillStoreWithdrawal(phone, '500', LARGE_CHAIN);
   await phone.pressButton('Continuar');
   await phone.enterPin(holder.pin);
   await expect(phone.getButton('Cancelar retiro')).toBeVisible();

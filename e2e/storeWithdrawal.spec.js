@@ -4,6 +4,7 @@ import {
   expectHeading,
   fillStoreWithdrawal,
   issueStoreToken,
+  pressMethod,
 } from './flows';
 import { expect, SMALL_CHAIN, test } from './support';
 
@@ -29,6 +30,27 @@ test('turns the code into the receipt when the cashier redeems it', async ({
   await phone.pressButton('Listo');
   await expectBalance(phone, '$2,500.00');
   await expect(phone.getText('Ver código')).toBeHidden();
+});
+
+test('reaches the PIN in five taps', async ({ phone, page }) => {
+  await phone.pressButton('Retirar');
+  await pressMethod(phone, 'En tienda');
+  await page.getByRole('radio', { name: SMALL_CHAIN }).click();
+  await phone.pressButton('$500');
+  await phone.pressButton('Continuar');
+
+  await expect(phone.getText('Escribe tu NIP')).toBeVisible();
+});
+
+test('preselects the chain of the last withdrawal', async ({ phone, page }) => {
+  await issueStoreToken(phone, holder, '500');
+  await phone.pressButton('Listo');
+  await expectBalance(phone, '$2,500.00');
+
+  await phone.pressButton('Retirar');
+  await pressMethod(phone, 'En tienda');
+
+  await expect(page.getByRole('radio', { name: SMALL_CHAIN })).toBeChecked();
 });
 
 test('prints the digits of the QR code under it', async ({ phone, page }) => {

@@ -4,6 +4,7 @@ import {
   issueStoreToken,
   openCollect,
   openTab,
+  pressMethod,
 } from './flows';
 import { testScreens } from './screens';
 import { expect, SMALL_CHAIN } from './support';
@@ -98,6 +99,7 @@ testScreens(
     await phone.pressButton('Ir al inicio');
     await page.route('**/api/chains', () => {});
     await phone.pressButton('Retirar');
+    await pressMethod(phone, 'En tienda');
     await checkScreen('store-withdrawal-loading');
     await phone.restartApp();
     await checkScreen('unlock');

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     height: 52,
     justifyContent: 'center',
-    marginTop: -30,
+    marginTop: -28,
     width: 52,
   },
   gradient: { borderRadius: radii.pill },

@@ -2,6 +2,7 @@ import ActionForm from '../components/ActionForm';
 import DeviceSelect from '../components/DeviceSelect';
 import Field from '../components/Field';
 import Panel from '../components/Panel';
+import { showToCamera } from '../showToCamera';
 
 const PERMISSION_STATUSES = {
   denied: 'Not asked yet',
@@ -10,13 +11,9 @@ const PERMISSION_STATUSES = {
   unavailable: 'Unavailable',
 };
 
-const CameraPanel = ({ device: { camera, permissions } }) => {
-  const handleScan = ({ value }) => {
-    if (!camera.isActive()) {
-      throw new Error('The app has no scanner open.');
-    }
-    camera.scanCode({ value });
-  };
+const CameraPanel = ({ device }) => {
+  const { permissions } = device;
+  const handleScan = ({ value }) => showToCamera(device, value);
 
   return (
     <Panel title="Camera">

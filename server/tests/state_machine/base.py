@@ -51,6 +51,9 @@ class AccountModel:
         active_ids = filter(self.has_active_hold, self.holds)
         return self.balance_cents - sum(self.holds[key].amount_cents for key in active_ids)
 
+    def predict_debit_refusal(self, amount_cents):
+        return "insufficient_funds" if amount_cents > self.get_available_cents() else None
+
 
 class LedgerMachine(RuleBasedStateMachine):
     def __init__(self, server):

@@ -1,8 +1,10 @@
 from hypothesis import HealthCheck, seed, settings
 from hypothesis.stateful import run_state_machine_as_test
 
+from tests.state_machine.atm_rules import AtmRules
 from tests.state_machine.benefit_rules import BenefitRules
 from tests.state_machine.bill_rules import BillRules
+from tests.state_machine.counter_rules import CounterRules
 from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
 from tests.support.server import Server, build_settings
@@ -16,7 +18,9 @@ SETTINGS = settings(
 )
 
 
-class WalletMachine(DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules):
+class WalletMachine(
+    AtmRules, CounterRules, DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules
+):
     """A new operation adds its rules class to these bases."""
 
 

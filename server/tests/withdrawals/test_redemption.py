@@ -95,6 +95,17 @@ def test_redemption_racing_with_cancellation_has_one_winner(holder, chain, token
     assert outcome in [(200, 409, (250_000, 250_000)), (409, 200, (300_000, 300_000))]
 
 
+def test_redemption_racing_with_expiry_has_one_winner(server, holder, chain, token):
+    def expire_token():
+        server.clock.advance(minutes=10)
+        server.finalize_holds()
+
+    redemption, _ = call_concurrently([partial(chain.redeem, token["code"]), expire_token])
+
+    outcome = (redemption.status_code, holder.get_balances())
+    assert outcome in [(200, (250_000, 250_000)), (409, (300_000, 300_000))]
+
+
 def test_sixty_unknown_codes_block_the_partner_for_the_minute(chain, token, clock):
     refusals = {get_refusal(chain.redeem(UNKNOWN_CODE)) for _ in range(60)}
     key = generate_key()

@@ -5,6 +5,7 @@ const DETAIL_FORMATS = {
   location: String,
   reference: String,
   confirmationNumber: String,
+  authorizedCents: formatMoney,
   refundedCents: formatMoney,
   originalFolio: String,
 };
@@ -17,10 +18,10 @@ export const getDetailRows = ({ details, amountCents, status }) => {
 
   if (status !== 'failed' && details?.requestedCents > amountCents) {
     return [
+      ...rows,
       { name: 'requestedCents', value: formatMoney(details.requestedCents) },
       { name: 'deliveredCents', value: formatMoney(amountCents) },
       { name: 'chargedCents', value: formatMoney(amountCents) },
-      ...rows,
     ];
   }
   return rows;

@@ -27,11 +27,15 @@ class StoreScan(ApiModel):
 
 class PaymentRedemptionBody(ApiModel):
     code: TokenCode
-    amount_cents: AmountCents | None = Field(None, description="By default, the code's amount.")
+    amount_cents: AmountCents | None = Field(
+        default=None, description="By default, the code's amount."
+    )
 
 
 class RefundBody(ApiModel):
-    amount_cents: AmountCents | None = Field(None, description="By default, all that remains.")
+    amount_cents: AmountCents | None = Field(
+        default=None, description="By default, all that remains."
+    )
 
 
 class StorePayment(ApiModel):
@@ -43,7 +47,7 @@ class StorePayment(ApiModel):
 
 
 class StoreQrBody(ApiModel):
-    amount_cents: AmountCents | None = Field(None, description="Absent for a static code.")
+    amount_cents: AmountCents | None = Field(default=None, description="Absent for a static code.")
     location: Location | None = None
 
 
