@@ -1,3 +1,4 @@
+import { pressRow } from './accountFlows';
 import { expect, test } from './support';
 
 const openProfile = async (phone, holder) => {
@@ -23,7 +24,8 @@ test('offers to create a PIN to a holder without one', async ({
 }) => {
   await openProfile(phone, await simulator.createHolder({ pin: null }));
 
-  await phone.pressButton('Crear NIP');
+  await phone.pressButton('Contraseña y NIP');
+  await pressRow(phone, 'Crear NIP');
 
   await expect(phone.getText('Elige 6 números')).toBeVisible();
 });
@@ -38,7 +40,7 @@ test('keeps the chosen language after a restart', async ({
   await page.getByRole('button', { name: 'Idioma' }).click();
   await page.getByRole('radio', { name: 'English' }).click();
 
-  await expect(phone.getButton('Change PIN')).toBeVisible();
+  await expect(phone.getButton('Password and PIN')).toBeVisible();
   await phone.restartApp();
   await expect(phone.getText('Enter your PIN')).toBeVisible();
 });

@@ -68,7 +68,7 @@ test('names each empty field', async ({ phone }) => {
   await phone.expectAccessible();
 });
 
-test('a lockout survives opening Help and a restart', async ({
+test('a lockout survives opening recovery and a restart', async ({
   advanceClock,
   phone,
   simulator,
@@ -77,6 +77,7 @@ test('a lockout survives opening Help and a restart', async ({
   await lockAccount(phone, holder);
 
   await phone.pressButton('Olvidé mi usuario o contraseña');
+  await expect(phone.getField('CURP')).toBeVisible();
   await phone.pressButton('Regresar');
   await expect(phone.getText(LOCKOUT)).toBeVisible();
   await advanceClock(LOCKOUT_SECONDS - 5 * 60);

@@ -56,6 +56,23 @@ describe('lock', () => {
     },
   );
 
+  it.each([299, 301])(
+    'is locked when the process was killed during %i seconds in the background',
+    async seconds => {
+      await renderSignedIn();
+      await setAppState('background');
+      jest.setSystemTime(Date.now() + seconds * 1000);
+
+      await restartApp();
+      await pressAndroidBack();
+
+      expect(screen.getByText('Escribe tu NIP')).toBeOnTheScreen();
+      expect(
+        screen.queryByText(BALANCE, { includeHiddenElements: true }),
+      ).toBeNull();
+    },
+  );
+
   it('requests no data while locked', async () => {
     await renderSignedIn();
     const requestCount = fakes.api.listRequests('GET /home').length;

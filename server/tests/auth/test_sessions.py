@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from cauce.auth.models import sessions
@@ -24,6 +26,8 @@ def test_me_returns_the_user(holder):
         "username": holder.username,
         "status": "active",
         "hasPin": True,
+        "alias": ANY,
+        "radarVisible": False,
         "createdAt": "2027-01-15T18:00:00Z",
     }
 

@@ -5,8 +5,7 @@ from functools import partial
 
 import pytest
 
-from cauce.auth import service
-from cauce.auth.passwords import check_password, compute_password_hash
+from cauce.auth.passwords import check_password, compute_password_hash, require_valid_password
 from cauce.errors import DomainError
 from cauce.users.models import users
 from tests.support.clients import PASSWORD, call_concurrently, get_refusal, get_result
@@ -107,7 +106,7 @@ def test_right_guess_hashed_before_the_lock_is_refused_after_it(server, database
     fail_sign_in(server, holder.username, 5)
 
     with pytest.raises(DomainError, match="locked"):
-        asyncio.run(database.run_write_transaction(service.sign_in, check))
+        asyncio.run(database.run_write_transaction(require_valid_password, check))
 
 
 def test_password_replaced_while_it_was_hashed_is_refused(server, database, holder):
@@ -115,4 +114,4 @@ def test_password_replaced_while_it_was_hashed_is_refused(server, database, hold
     server.execute(users.update().values(password_hash=compute_password_hash("otra clave 1")))
 
     with pytest.raises(DomainError, match="incorrect"):
-        asyncio.run(database.run_write_transaction(service.sign_in, check))
+        asyncio.run(database.run_write_transaction(require_valid_password, check))

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import LegalDocumentRow from '../legal/LegalDocumentRow';
+import RadarVisibilityRow from '../transfer/RadarVisibilityRow';
 import { LANGUAGE_NAMES } from './LanguageSheet';
 
 const ROWS = {
@@ -11,6 +12,8 @@ const ROWS = {
   Security: { icon: 'key', tone: 'navy', titleKey: 'security.title' },
   Phones: { icon: 'smartphone', tone: 'navy', titleKey: 'phones.title' },
   Help: { icon: 'help-circle', tone: 'pending', titleKey: 'help.title' },
+  Cases: { icon: 'flag', tone: 'success', titleKey: 'cases.title' },
+  DeleteAccount: { icon: 'trash-2', tone: 'error', titleKey: 'deletion.title' },
 };
 
 const ProfileMenu = ({ onLanguagePress }) => {
@@ -30,20 +33,23 @@ const ProfileMenu = ({ onLanguagePress }) => {
     <>
       <ListGroup>
         {renderRow('PersonalData')}
-        <ListRow
-          icon="globe"
-          onPress={onLanguagePress}
-          subtitle={LANGUAGE_NAMES[i18n.language]}
-          title={t('profile.language')}
-          tone="success"
-        />
+        {renderRow('Cases')}
+        <RadarVisibilityRow />
       </ListGroup>
       <ListGroup>
         {renderRow('Security')}
         {renderRow('Phones')}
         {renderRow('Help')}
+        {renderRow('DeleteAccount')}
       </ListGroup>
       <ListGroup>
+        <ListRow
+          icon="globe"
+          onPress={onLanguagePress}
+          subtitle={LANGUAGE_NAMES[i18n.language]}
+          title={t('profile.language')}
+          tone="violet"
+        />
         <LegalDocumentRow documentName="terms" />
         <LegalDocumentRow documentName="privacy" />
       </ListGroup>

@@ -26,6 +26,7 @@ from cauce.notifications.models import NotificationType
 from cauce.registration import verification
 from cauce.registration.schemas import CodeDelivery, EmailStatus
 from cauce.schemas import ApiModel, Language, OpaqueToken
+from cauce.users.models import UserStatus
 from cauce.workflows.access import lock_holder, lock_holder_by_curp, revoke_access
 
 
@@ -81,6 +82,9 @@ def _replace_credentials(
 ) -> None:
     # A thief may know the PIN, so the holder creates another after signing in.
     update_identity(transaction, account.id, password_hash=password_hash, pin_hash=None)
+    # Only an erased account has no password. A pending deletion is the holder's to cancel.
+    if identity.password_hash is None:
+        update_identity(transaction, account.id, status=UserStatus.ACTIVE)
     PASSWORD_LIMIT.clear_attempts(transaction, identity.username)
     revoke_access(transaction, account, identity)
     send_alert(transaction, identity, NotificationType.ACCOUNT_RECOVERED)
