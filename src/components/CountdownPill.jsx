@@ -5,11 +5,12 @@ import AppText from './AppText';
 import Icon from './Icon';
 import RemainingTime from './RemainingTime';
 
-const CountdownPill = ({ deadline }) => (
+/** The time left until `deadline`, or a `label` that the caller keeps current. */
+const CountdownPill = ({ deadline, label }) => (
   <View accessible role="timer" style={styles.pill}>
     <Icon color={tones.pending.foreground} name="clock" size={16} />
     <AppText color="pending" style={styles.text} variant="label">
-      <RemainingTime deadline={deadline} />
+      {label ?? <RemainingTime deadline={deadline} />}
     </AppText>
   </View>
 );

@@ -15,13 +15,13 @@ export const useServerClock = () => {
 };
 
 const getRemainingMs = (deadline, nowMs) =>
-  Math.max(0, Date.parse(deadline) - nowMs);
+  deadline ? Math.max(0, Date.parse(deadline) - nowMs) : 0;
 
 /**
  * Re-renders each second. It reads the clock instead of counting ticks, because
  * timers stop in the background.
  *
- * @param {string} deadline ISO 8601.
+ * @param {string} [deadline] ISO 8601. Without one, the result is 0.
  */
 export const useRemainingSeconds = deadline => {
   const getServerTime = useServerClock();

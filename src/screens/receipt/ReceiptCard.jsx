@@ -29,7 +29,6 @@ const ReceiptCard = ({ movement }) => {
       ? `receipt.completed.${type}`
       : `receipt.title.${statusKey}`,
     { context: type },
-    { context: type },
   );
   useAnnouncement(title);
 

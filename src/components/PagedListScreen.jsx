@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { spacing } from '../theme';
+import ErrorNotice from './ErrorNotice';
+import LoadingScreen from './LoadingScreen';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
+import Skeleton from './Skeleton';
+
+/** The `rows` of an infinite `query`, with its loading, error and empty states. */
+const PagedListScreen = ({
+  title,
+  query,
+  rows,
+  errorTitle,
+  emptyState,
+  ...listProps
+}) => {
+  const { t } = useTranslation();
+  const { fetchNextPage, hasNextPage, isFetching, refetch } = query;
+  const refreshProps = usePullToRefresh(refetch);
+  const error = isFetching ? undefined : query.error;
+  const header = <ScreenHeader title={title} />;
+
+  if (!rows) {
+    return (
+      <LoadingScreen
+        error={error}
+        errorTitle={errorTitle}
+        header={header}
+        onRetry={refetch}
+        rowCount={5}
+      />
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <Screen header={header} isCentered onRefresh={refetch}>
+        {emptyState}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlashList
+        data={rows}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {query.isFetchingNextPage && <Skeleton rowCount={2} />}
+            <ErrorNotice
+              error={error}
+              onRetry={query.isFetchNextPageError ? fetchNextPage : refetch}
+              title={t('movements.loadMoreFailed')}
+            />
+          </View>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() =>
+          hasNextPage && !isFetching && !error && fetchNextPage()
+        }
+        {...refreshProps}
+        {...listProps}
+      />
+    </Screen>
+  );
+};
+
+export default PagedListScreen;
+
+const styles = StyleSheet.create({
+  footer: { padding: spacing.lg, paddingBottom: 2 * spacing.xxl },
+});
