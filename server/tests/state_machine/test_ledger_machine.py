@@ -4,6 +4,7 @@ from hypothesis.stateful import run_state_machine_as_test
 from tests.state_machine.atm_rules import AtmRules
 from tests.state_machine.benefit_rules import BenefitRules
 from tests.state_machine.bill_rules import BillRules
+from tests.state_machine.card_rules import CardRules
 from tests.state_machine.counter_rules import CounterRules
 from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
@@ -19,7 +20,7 @@ SETTINGS = settings(
 
 
 class WalletMachine(
-    AtmRules, CounterRules, DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules
+    AtmRules, CounterRules, CardRules, DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules
 ):
     """A new operation adds its rules class to these bases."""
 

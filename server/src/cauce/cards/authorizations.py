@@ -56,11 +56,12 @@ def authorize_purchase(
         raise DomainError(ErrorCode.CARD_NOT_FOUND, "pan matches no card")
 
     account = lock_account(transaction, account_id)
+    card = get_stored_card(transaction, account)
     movement = NewMovement(
         MovementType.CARD_PURCHASE, purchase.amount_cents, purchase.merchant_name
     )
     try:
-        _verify_card(transaction, account, purchase)
+        _verify_card(transaction, account, card, purchase)
         expires_at = transaction.now + AUTHORIZATION_LIFETIME
         movement_id = create_hold(transaction, account, movement, expires_at)
     except DomainError as error:
@@ -128,9 +129,8 @@ def get_authorization(transaction: Transaction, authorization_id: str) -> Author
 
 
 def _verify_card(
-    transaction: Transaction, account: LockedAccount, purchase: AuthorizationBody
+    transaction: Transaction, account: LockedAccount, card: StoredCard, purchase: AuthorizationBody
 ) -> None:
-    card = get_stored_card(transaction, account)
     if card.lock_reason:
         raise DomainError(ErrorCode.CARD_LOCKED, "Card is locked")
     if purchase.expiry != format_expiry(card.expires_on):

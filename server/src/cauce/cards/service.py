@@ -47,7 +47,10 @@ def find_card(transaction: Transaction, account_id: str) -> Card | None:
 
 
 def get_stored_card(transaction: Transaction, account: LockedAccount) -> StoredCard:
-    return transaction.fetch_models(StoredCard, _SELECT_STORED_CARD, {"owner_id": account.id})[0]
+    card = transaction.find_model(StoredCard, _SELECT_STORED_CARD, {"owner_id": account.id})
+    if card is None:
+        raise DomainError(ErrorCode.CARD_NOT_FOUND, "Card was erased during the request")
+    return card
 
 
 def update_card(transaction: Transaction, account: LockedAccount, **values: object) -> None:
