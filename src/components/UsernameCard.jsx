@@ -5,11 +5,11 @@ import { spacing } from '../theme';
 import AppText from './AppText';
 import BrandPanel from './BrandPanel';
 
-const UsernameCard = ({ username }) => {
+const UsernameCard = ({ username, style }) => {
   const { t } = useTranslation();
 
   return (
-    <BrandPanel style={styles.card}>
+    <BrandPanel style={[styles.card, style]}>
       <AppText align="center" color="textOnDark">
         {t('register.success.username')}
       </AppText>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSuccess, REFUSALS } from '../../dev/fakes/api/responses';
 import { home, token, user } from '../../dev/fakes/api/samples';
@@ -22,10 +22,11 @@ import {
 const BALANCE = '$1,848.50';
 const WRONG_PIN = '000001';
 
+// The push token names the phone, not a holder.
 const listStoredKeys = () =>
-  [fakes.adapters.secureStorage, fakes.adapters.cacheStorage].flatMap(
-    ({ items }) => [...items.keys()],
-  );
+  [fakes.adapters.secureStorage, fakes.adapters.cacheStorage]
+    .flatMap(({ items }) => [...items.keys()])
+    .filter(key => key !== 'pushToken');
 
 const signOut = async () => {
   await pressControl('tab', 'Perfil');
@@ -205,6 +206,19 @@ describe('shared phone', () => {
     await signOut();
 
     expect(listStoredKeys()).toEqual([]);
+  });
+
+  it("clears the previous holder's notifications at an offline sign-out", async () => {
+    const { notifications, permissions, push } = fakes.adapters;
+    permissions.setStatus('notifications', 'granted');
+    await renderSignedIn();
+    await act(async () => push.emitTransferReceived());
+    expect(notifications.listDisplayed()).toHaveLength(1);
+    await setAirplaneMode(true);
+
+    await signOut();
+
+    expect(notifications.listDisplayed()).toEqual([]);
   });
 
   it("discards the previous holder's late response", async () => {

@@ -16,9 +16,6 @@ const PersonalDataScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const user = useSelector(selectUser);
   const hasUnverifiedEmail = useSelector(selectHasUnverifiedEmail);
-  const emailText = hasUnverifiedEmail
-    ? t('personalData.unverifiedEmail', { email: user.email })
-    : user.email;
   const emailActionKey = user.email
     ? 'personalData.changeEmail'
     : 'personalData.addEmail';
@@ -42,8 +39,10 @@ const PersonalDataScreen = ({ navigation }) => {
           value={formatDate(user.createdAt, 'longDate', i18n.language)}
         />
         <DataRow
-          label={t('email.label')}
-          value={emailText ?? t('personalData.noEmail')}
+          label={t(
+            hasUnverifiedEmail ? 'personalData.unverifiedEmail' : 'email.label',
+          )}
+          value={user.email ?? t('personalData.noEmail')}
         />
         <ListRow
           icon="mail"

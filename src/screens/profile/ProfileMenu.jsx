@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import LegalDocumentRow from '../legal/LegalDocumentRow';
@@ -16,7 +17,7 @@ const ROWS = {
   DeleteAccount: { icon: 'trash-2', tone: 'error', titleKey: 'deletion.title' },
 };
 
-const ProfileMenu = ({ onLanguagePress }) => {
+const ProfileMenu = ({ onLanguagePress, onSignOutPress }) => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
 
@@ -42,6 +43,11 @@ const ProfileMenu = ({ onLanguagePress }) => {
         {renderRow('Help')}
         {renderRow('DeleteAccount')}
       </ListGroup>
+      <Button
+        label={t('signOut.label')}
+        onPress={onSignOutPress}
+        variant="danger"
+      />
       <ListGroup>
         <ListRow
           icon="globe"

@@ -7,7 +7,6 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import BrandPanel from '../../components/BrandPanel';
-import Button from '../../components/Button';
 import Gradient from '../../components/Gradient';
 import Screen from '../../components/Screen';
 import SignOutSheet from '../../components/SignOutSheet';
@@ -49,11 +48,9 @@ const ProfileScreen = () => {
           {t('profile.username', { username })}
         </AppText>
       </BrandPanel>
-      <ProfileMenu onLanguagePress={() => setOpenSheet('language')} />
-      <Button
-        label={t('signOut.label')}
-        onPress={() => setOpenSheet('signOut')}
-        variant="danger"
+      <ProfileMenu
+        onSignOutPress={() => setOpenSheet('signOut')}
+        onLanguagePress={() => setOpenSheet('language')}
       />
       <AppText align="center" color="textSecondary" variant="caption">
         {t('profile.version', { version: deviceInfo.getAppVersion() })}

@@ -1,10 +1,12 @@
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import CurpStep from '../../components/CurpStep';
 import UsernameCard from '../../components/UsernameCard';
 import VerificationCodeStep from '../../components/VerificationCodeStep';
 import WizardBackGuard from '../../components/WizardBackGuard';
+import { spacing } from '../../theme';
 import PasswordStep from '../register/PasswordStep';
 import RecoveredView from './RecoveredView';
 import { useRecovery } from './useRecovery';
@@ -43,7 +45,9 @@ const RecoveryScreen = () => {
           )}
           {step === 'password' && (
             <PasswordStep
-              illustration={<UsernameCard username={username} />}
+              illustration={
+                <UsernameCard style={styles.usernameCard} username={username} />
+              }
               message={t('recovery.passwordMessage')}
               submitLabel={t('recovery.submit')}
               title={t('recovery.passwordTitle')}
@@ -67,3 +71,7 @@ const RecoveryScreen = () => {
 };
 
 export default RecoveryScreen;
+
+const styles = StyleSheet.create({
+  usernameCard: { marginBottom: spacing.md },
+});
