@@ -2,6 +2,7 @@ from datetime import date, timedelta
 
 from cauce.auth.passwords import compute_password_hash
 from cauce.auth.pins import store_pin
+from cauce.auth.sessions import create_session
 from cauce.clock import get_day_start
 from cauce.database import Database, Transaction
 from cauce.registration.roster import lock_accepted_entry
@@ -38,6 +39,8 @@ def create_sample_holder(database: Database, today: date, holder: NewHolder) -> 
         user_id = _register_holder(past_transaction, holder, password_hash)
         if holder.has_history:
             history.create_history(transaction, user_id, today)
+            last_week = history.travel_to_time(transaction, transaction.now - timedelta(weeks=1))
+            create_session(last_week, user_id, device_name="Samsung Galaxy A03")
             create_bill_history(transaction, user_id, today)
             create_case_history(transaction, user_id, today)
             create_card_history(transaction, user_id, today)
