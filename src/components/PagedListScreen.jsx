@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { spacing } from '../theme';
+import Button from './Button';
+import EmptyState from './EmptyState';
 import ErrorNotice from './ErrorNotice';
 import LoadingScreen from './LoadingScreen';
 import Screen from './Screen';
@@ -16,10 +19,11 @@ const PagedListScreen = ({
   query,
   rows,
   errorTitle,
-  emptyState,
+  emptyState: { backLabel, ...emptyStateProps },
   ...listProps
 }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { fetchNextPage, hasNextPage, isFetching, refetch } = query;
   const refreshProps = usePullToRefresh(refetch);
   const error = isFetching ? undefined : query.error;
@@ -39,7 +43,16 @@ const PagedListScreen = ({
   if (rows.length === 0) {
     return (
       <Screen header={header} isCentered onRefresh={refetch}>
-        {emptyState}
+        <EmptyState
+          action={
+            <Button
+              label={backLabel}
+              onPress={() => navigation.goBack()}
+              variant="outline"
+            />
+          }
+          {...emptyStateProps}
+        />
       </Screen>
     );
   }

@@ -29,7 +29,9 @@ _run_processor_operation = partial(
 @router.get("/card")
 async def get_card(holder: Holder) -> Card:
     card = await holder.run_read(service.find_card)
-    return card or await holder.run_write(service.issue_card)
+    if card is not None:
+        return card
+    return await holder.run_write(service.issue_card)
 
 
 @router.patch("/card")
