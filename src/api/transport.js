@@ -104,11 +104,17 @@ export const sendAuthenticatedRequest =
       );
     };
 
-    if (selectAccessToken(getState())) {
+    const sentAccessToken = selectAccessToken(getState());
+    if (sentAccessToken) {
       const result = await sendWithAccessToken();
       if (result.error?.code !== 'invalid_token') {
         return result;
       }
+    }
+    // A second renewal would invalidate the token of the requests in flight.
+    const accessToken = selectAccessToken(getState());
+    if (accessToken && accessToken !== sentAccessToken) {
+      return sendWithAccessToken();
     }
     const renewal = await dispatch(renewAccessToken());
     return renewal.error ? renewal : sendWithAccessToken();

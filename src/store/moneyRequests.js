@@ -68,6 +68,8 @@ export const sendMoneyRequest =
       return {};
     }
     if (!error) {
+      // A Home response that predates the operation would erase its code.
+      dispatch(api.util.getRunningQueryThunk('getHome'))?.abort();
       dispatch(moneyRequestResolved(getOutcome(data)));
       return { data };
     }

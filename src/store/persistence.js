@@ -5,7 +5,7 @@ import {
   selectCachedHome,
   selectCachedMovementPage,
 } from './offlineCacheSlice';
-import { selectCredentials } from './sessionSlice';
+import { selectCredentials, signedIn } from './sessionSlice';
 
 const selectStoredTokens = state =>
   selectActiveTokens(state).length > 0 ? selectActiveTokens(state) : null;
@@ -42,7 +42,9 @@ export const createPersistenceMiddleware =
     const result = next(action);
     for (const { key, area, select } of PERSISTED_ITEMS) {
       const value = select(getState());
-      if (value !== select(previousState)) {
+      // After a failed keychain read, it may still hold the previous holder's items.
+      const isOverwriteNeeded = area === 'secure' && signedIn.match(action);
+      if (isOverwriteNeeded || value !== select(previousState)) {
         // These are copies of server data: a full disk must not stop the app.
         storage[area].write(key, value).catch(() => {});
       }

@@ -14,8 +14,9 @@ export const useLiveMovement = (movementId, knownMovement) => {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isOffline = useSelector(selectIsOffline);
-  const { data, error, refetch } = useGetMovementQuery(movementId);
-  const movement = data ?? knownMovement;
+  // A notification changes `movementId` in place, and `data` would lag behind.
+  const { currentData, error, refetch } = useGetMovementQuery(movementId);
+  const movement = currentData ?? knownMovement;
   const isFinal = Boolean(movement) && movement.status !== 'pending';
 
   usePolling(refetch, {
