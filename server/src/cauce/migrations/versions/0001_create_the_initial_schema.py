@@ -70,9 +70,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
     op.create_index(
-        op.f("ix_outbox_messages_next_attempt_at"),
+        op.f("ix_outbox_messages_topic_next_attempt_at"),
         "outbox_messages",
-        ["next_attempt_at"],
+        ["topic", "next_attempt_at"],
         unique=False,
     )
 
