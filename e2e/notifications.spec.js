@@ -35,6 +35,7 @@ test('opens the receipt from the inbox and clears the dot', async ({
 
   await expectHeading(phone, 'Recibiste dinero');
   await phone.pressButton('Listo');
+  await phone.pressButton('Regresar');
   await expect(phone.getButton('Avisos')).toBeVisible();
 });
 

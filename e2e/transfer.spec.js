@@ -1,4 +1,4 @@
-import { expectBalance, expectHeading } from './flows';
+import { expectBalance, expectHeading, openTab } from './flows';
 import { expect, test } from './support';
 import {
   confirmTransfer,
@@ -110,6 +110,34 @@ test("sends to a scanned code and opens the recipient's receipt", async ({
 
   await expectHeading(recipientPhone, 'Recibiste dinero');
   await recipientPhone.page.context().close();
+});
+
+test('tells a visible holder on the radar that money arrived', async ({
+  phone,
+  simulator,
+}) => {
+  const { username } = await openWithBalance(phone, simulator);
+  await becomeVisible(phone, createArea()(0));
+
+  await simulator.sendFromNeighbor({ username, amountCents: 20_000 });
+
+  await expect(
+    phone.getText('Recibiste $200.00.', { exact: true }),
+  ).toBeVisible();
+});
+
+test('keeps visibility off in Profile without the location permission', async ({
+  phone,
+  simulator,
+}) => {
+  await openWithBalance(phone, simulator);
+  await phone.setPermission('location', 'blocked');
+  await openTab(phone, 'Perfil');
+
+  await getVisibilitySwitch(phone).click();
+
+  await expect(phone.getButton('Abrir Ajustes')).toBeVisible();
+  await expect(getVisibilitySwitch(phone)).not.toBeChecked();
 });
 
 test('replaces the code to receive when it expires', async ({

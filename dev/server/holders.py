@@ -13,6 +13,7 @@ from dev.server.bills import create_bill_history
 from dev.server.cards import create_card_history
 from dev.server.cases import create_case_history
 from dev.server.cash_history import create_cash_history
+from dev.server.inbox import sort_inbox
 from dev.server.institution import import_deposits
 from dev.server.schemas import NewDeposit, NewHolder
 
@@ -45,6 +46,7 @@ def create_sample_holder(database: Database, today: date, holder: NewHolder) -> 
             create_case_history(transaction, user_id, today)
             create_card_history(transaction, user_id, today)
             create_cash_history(transaction, user_id, today)
+            sort_inbox(transaction, user_id)
         if holder.balance_cents:
             history.collect_available_deposits(transaction, user_id)
 

@@ -7,13 +7,11 @@ from pathlib import Path
 
 from fastapi import Request, Response
 from pydantic import TypeAdapter
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from cauce.clock import get_day_start
 from cauce.database import Database, Transaction
 from cauce.errors import DomainError, ErrorCode
-from cauce.notifications.models import notifications
-from cauce.notifications.service import erase_notifications, mark_notifications_read
 from cauce.schemas import AmountCents, ApiModel
 from cauce.transfers.radar import set_visibility, store_presence
 from cauce.transfers.recipients import issue_recipient_token
@@ -22,12 +20,12 @@ from cauce.transfers.service import lock_parties, send_transfer
 from cauce.users.models import users
 from dev.server.history import travel_to_time
 from dev.server.holders import create_sample_holder
+from dev.server.inbox import sort_inbox
 from dev.server.institution import import_roster_entry
 from dev.server.schemas import Login, NewHolder, NewRosterEntry
 
 NEIGHBOR_BALANCE_CENTS = 2_000_000
 HISTORY_TRANSFER_CENTS = 20_000
-UNREAD_COUNT = 2
 
 
 class Neighbor(ApiModel):
@@ -60,13 +58,13 @@ def create_neighbors(database: Database, today: date) -> None:
 
 
 def create_transfer_history(database: Database, today: date, username: str) -> None:
-    """Add a transfer each way. Call it last: it also puts the seeded inbox in date order."""
+    """Add a transfer each way, which leaves the balance as it was."""
     sender, recipient = (neighbor.login.username for neighbor in NEIGHBORS)
     with database.begin_write() as transaction:
         for days_ago, usernames in ((5, (username, recipient)), (1, (sender, username))):
             evening = get_day_start(today - timedelta(days=days_ago)) + timedelta(minutes=1120)
             _transfer(travel_to_time(transaction, evening), *usernames, HISTORY_TRANSFER_CENTS)
-        _sort_inbox(transaction, _get_user_id(transaction, username))
+        sort_inbox(transaction, _get_user_id(transaction, username))
 
 
 def send_from_neighbor(transaction: Transaction, transfer: NeighborTransfer) -> None:
@@ -94,17 +92,6 @@ def _transfer(transaction: Transaction, sender: str, recipient: str, amount_cent
     token = issue_recipient_token(transaction, _get_user_id(transaction, recipient))
     parties = lock_parties(transaction, _get_user_id(transaction, sender), token)
     send_transfer(transaction, parties, amount_cents)
-
-
-def _sort_inbox(transaction: Transaction, user_id: str) -> None:
-    statement = select(notifications).where(notifications.c.user_id == user_id)
-    rows = transaction.execute(statement.order_by(notifications.c.created_at)).all()
-    erase_notifications(transaction, user_id)
-    transaction.execute(
-        insert(notifications),
-        [{**row._asdict(), "sequence": sequence} for sequence, row in enumerate(rows, start=1)],
-    )
-    mark_notifications_read(transaction, user_id, len(rows) - UNREAD_COUNT)
 
 
 def _get_user_id(transaction: Transaction, username: str) -> str:

@@ -25,7 +25,10 @@ const MovementRow = ({ movement, subtitle, isAmountHidden = false }) => {
         navigation.navigate('Movement', { movementId: movement.id, movement })
       }
       subtitle={subtitle}
-      title={movement.counterparty}
+      title={t('movement.rowTitle', {
+        context: movement.type,
+        counterparty: movement.counterparty,
+      })}
       tone={tone}
       trailing={
         <View style={styles.trailing}>

@@ -10,8 +10,8 @@ export const notificationsSlice = createSlice({
     inbox: null,
     /** `{ deliveredSequence, isDeviceRegistered }` of this session; it is stored. */
     push: null,
-    /** Whether a screen that waits for money is open. */
-    isExpectingMoney: false,
+    /** The focused screens that wait for money; two overlap during a transition. */
+    waitingScreenCount: 0,
     lastIncomingTransfer: null,
   },
   reducers: {
@@ -24,8 +24,12 @@ export const notificationsSlice = createSlice({
     deviceRegistered: state => {
       state.push.isDeviceRegistered = true;
     },
-    moneyExpectationChanged: (state, { payload: isExpectingMoney }) => {
-      state.isExpectingMoney = isExpectingMoney;
+    moneyWaitStarted: state => {
+      state.waitingScreenCount += 1;
+    },
+    moneyWaitEnded: state => {
+      // Sign-out resets the count before the screen unmounts.
+      state.waitingScreenCount = Math.max(0, state.waitingScreenCount - 1);
     },
     transferReceived: (state, { payload: notification }) => {
       state.lastIncomingTransfer = notification;
@@ -47,7 +51,7 @@ export const notificationsSlice = createSlice({
       }),
   selectors: {
     selectInboxStatus: state => state.inbox,
-    selectIsExpectingMoney: state => state.isExpectingMoney,
+    selectIsExpectingMoney: state => state.waitingScreenCount > 0,
     selectLastIncomingTransfer: state => state.lastIncomingTransfer,
     selectPushState: state => state.push,
   },
@@ -56,7 +60,8 @@ export const notificationsSlice = createSlice({
 export const {
   deviceRegistered,
   inboxStatusReceived,
-  moneyExpectationChanged,
+  moneyWaitEnded,
+  moneyWaitStarted,
   sequenceDelivered,
   transferReceived,
 } = notificationsSlice.actions;

@@ -41,10 +41,12 @@ export const getNotificationText = ({ type, values }, t) => {
 };
 
 const ROUTES = {
+  cardDeclined: ['Tabs', { screen: 'Card' }, { pop: true }],
   depositAvailable: ['Tabs', { screen: 'Home' }, { pop: true }],
   disputeResolved: ['Cases'],
 };
+const SECURITY_ROUTE = ['Tabs', { screen: 'Profile' }, { pop: true }];
 
-/** The arguments of `navigate` for what a notification is about, if anything. */
+/** The arguments of `navigate` for what a notification is about. */
 export const getNotificationDestination = ({ type, values: { movementId } }) =>
-  movementId ? ['Movement', { movementId }] : ROUTES[type];
+  movementId ? ['Movement', { movementId }] : (ROUTES[type] ?? SECURITY_ROUTE);

@@ -29,14 +29,15 @@ class Worker:
     def __init__(self, database: Database, gateways: Gateways) -> None:
         self._database = database
         self._biller_gateway = gateways.biller
-        self._outbox_handlers: dict[str, Callable[[str], None]] = {
-            EMAIL_TOPIC: partial(deliver_email, gateways.mailer)
-        }
-        if gateways.push_sender:
-            self._outbox_handlers[PUSH_TOPIC] = gateways.push_sender.send_push
+        self._mailer = gateways.mailer
+        self._push_sender = gateways.push_sender
 
     async def deliver_outbox(self) -> None:
-        await deliver_messages(self._database, self._outbox_handlers)
+        await deliver_messages(self._database, EMAIL_TOPIC, partial(deliver_email, self._mailer))
+
+    async def deliver_pushes(self) -> None:
+        if self._push_sender:
+            await deliver_messages(self._database, PUSH_TOPIC, self._push_sender.send_push)
 
     async def resend_bill_payments(self) -> None:
         if self._biller_gateway:
@@ -66,6 +67,7 @@ class Worker:
         """Give each job its own task, so that a slow SMTP server delays no other job."""
         tasks = [
             asyncio.create_task(_repeat_job(self.deliver_outbox, interval_seconds=0.5)),
+            asyncio.create_task(_repeat_job(self.deliver_pushes, interval_seconds=0.5)),
             asyncio.create_task(_repeat_job(self.finalize_holds, interval_seconds=5)),
             asyncio.create_task(_repeat_job(self.resend_bill_payments, interval_seconds=2)),
             asyncio.create_task(_repeat_job(self.announce_deposits, interval_seconds=5)),

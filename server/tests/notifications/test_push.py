@@ -1,3 +1,4 @@
+import asyncio
 import json
 import threading
 from http.server import BaseHTTPRequestHandler, HTTPServer
@@ -32,6 +33,11 @@ def gateway():
         threading.Thread(target=gateway.serve_forever, args=[0.01], daemon=True).start()
         yield gateway
         gateway.shutdown()
+
+
+def deliver_pushes(server, gateway):
+    gateways = Gateways(mailer=server.mailer, push_sender=HttpPushSender(gateway.url))
+    asyncio.run(Worker(server.database, gateways).deliver_pushes())
 
 
 def list_device_owners(server):
@@ -79,9 +85,7 @@ class TestWithGateway:
         return build_settings(storage.create_migrated_url(), push_gateway_url=gateway.url)
 
     @pytest.fixture
-    def recipient(self, server, gateway):
-        gateways = Gateways(mailer=server.mailer, push_sender=HttpPushSender(gateway.url))
-        server.app.state.worker = Worker(server.database, gateways)
+    def recipient(self, server):
         recipient = create_holder(server)
         register_device(recipient)
         return recipient
@@ -96,7 +100,7 @@ class TestWithGateway:
     def test_notification_is_posted_with_the_devices(self, server, gateway, holder, recipient):
         get_result(send_transfer(holder, recipient, 20_000))
 
-        server.deliver_outbox()
+        deliver_pushes(server, gateway)
 
         assert self.list_pushed_amounts(gateway) == [20_000]
 
@@ -104,17 +108,25 @@ class TestWithGateway:
         gateway.status = 503
 
         get_result(send_transfer(holder, recipient, 20_000))
-        server.deliver_outbox()
+        deliver_pushes(server, gateway)
 
         assert recipient.get_balances() == (20_000, 20_000)
 
     def test_failed_post_is_retried(self, server, gateway, holder, recipient, clock):
         gateway.status = 503
         get_result(send_transfer(holder, recipient, 20_000))
-        server.deliver_outbox()
+        deliver_pushes(server, gateway)
 
         gateway.status = 204
         clock.advance(seconds=2)
-        server.deliver_outbox()
+        deliver_pushes(server, gateway)
 
         assert self.list_pushed_amounts(gateway) == [20_000]
+
+    def test_email_job_does_not_wait_for_pushes(self, server, holder):
+        expected_rows = server.fetch_rows(outbox_messages)
+
+        server.deliver_outbox()
+
+        assert [row.topic for row in expected_rows] == ["push"]
+        assert server.fetch_rows(outbox_messages) == expected_rows

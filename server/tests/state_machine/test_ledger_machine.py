@@ -8,6 +8,7 @@ from tests.state_machine.card_rules import CardRules
 from tests.state_machine.counter_rules import CounterRules
 from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.store_withdrawal_rules import StoreWithdrawalRules
+from tests.state_machine.transfer_rules import TransferRules
 from tests.support.server import Server, build_settings
 
 SETTINGS = settings(
@@ -20,7 +21,14 @@ SETTINGS = settings(
 
 
 class WalletMachine(
-    AtmRules, CounterRules, CardRules, DisputeRules, BillRules, BenefitRules, StoreWithdrawalRules
+    TransferRules,
+    AtmRules,
+    CounterRules,
+    CardRules,
+    DisputeRules,
+    BillRules,
+    BenefitRules,
+    StoreWithdrawalRules,
 ):
     """A new operation adds its rules class to these bases."""
 

@@ -24,7 +24,6 @@ const NotificationRow = ({ notification, isFirstOfDay, isNew }) => {
   const { icon, tone } = getNotificationAppearance(notification);
   const { title, body } = getNotificationText(notification, t);
   const destination = getNotificationDestination(notification);
-  const Container = destination ? Touchable : View;
 
   return (
     <View style={styles.container}>
@@ -38,9 +37,7 @@ const NotificationRow = ({ notification, isFirstOfDay, isNew }) => {
           {formatDay(notification.createdAt)}
         </AppText>
       )}
-      <Container
-        onPress={destination && (() => navigation.navigate(...destination))}
-      >
+      <Touchable onPress={() => navigation.navigate(...destination)}>
         <Card style={styles.card}>
           {isNew && (
             <View
@@ -60,11 +57,9 @@ const NotificationRow = ({ notification, isFirstOfDay, isNew }) => {
               {isNew && <Badge label={t('notifications.new')} tone="teal" />}
             </View>
           </View>
-          {destination && (
-            <Icon color={colors.textSecondary} name="chevron-right" />
-          )}
+          <Icon color={colors.textSecondary} name="chevron-right" />
         </Card>
-      </Container>
+      </Touchable>
     </View>
   );
 };

@@ -24,7 +24,8 @@ const ReceiveCodeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { data: code, error, refetch } = useGetReceiveCodeQuery();
   const isExpired = useIsExpired(code?.expiresAt);
-  const movementId = useIncomingTransfer()?.movementId;
+  const movementId = useIncomingTransfer({ isWaiting: true })?.values
+    .movementId;
   const header = <ScreenHeader title={t('receive.header')} />;
 
   useEffect(() => {
@@ -65,7 +66,11 @@ const ReceiveCodeScreen = ({ navigation }) => {
         <AppText align="center" testID="own-alias" variant="title">
           {code.alias}
         </AppText>
-        <QrCode label={t('receive.qrLabel')} value={code.recipientToken} />
+        <QrCode
+          errorCorrectionLevel="L"
+          label={t('receive.qrLabel')}
+          value={code.recipientToken}
+        />
         <CountdownPill deadline={code.expiresAt} />
       </Card>
       <Notice icon="shield" message={t('receive.explanation')} tone="navy" />

@@ -3,13 +3,14 @@ import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
-  moneyExpectationChanged,
+  moneyWaitEnded,
+  moneyWaitStarted,
   selectInboxStatus,
   selectLastIncomingTransfer,
 } from '../../store/notificationsSlice';
 
-/** Polls faster while the screen is focused. Returns the last transfer since it opened. */
-export const useIncomingTransfer = () => {
+/** Polls faster while `isWaiting` and focused. Returns the last transfer since mounting. */
+export const useIncomingTransfer = ({ isWaiting }) => {
   const dispatch = useDispatch();
   const notification = useSelector(selectLastIncomingTransfer);
   const inbox = useSelector(selectInboxStatus);
@@ -17,10 +18,12 @@ export const useIncomingTransfer = () => {
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(moneyExpectationChanged(true));
-      return () => dispatch(moneyExpectationChanged(false));
-    }, [dispatch]),
+      if (isWaiting) {
+        dispatch(moneyWaitStarted());
+        return () => dispatch(moneyWaitEnded());
+      }
+    }, [dispatch, isWaiting]),
   );
 
-  return notification?.sequence > sequenceAtOpen ? notification.values : null;
+  return notification?.sequence > sequenceAtOpen ? notification : null;
 };

@@ -7,7 +7,6 @@ from sqlalchemy import bindparam, insert, update
 
 from cauce.crypto import generate_id
 from cauce.database import Transaction
-from cauce.folios import FOLIO_ALPHABET as FOLIO_ALPHABET
 from cauce.folios import insert_with_folio
 from cauce.ledger.accounts import LockedAccount, require_debit_allowed
 from cauce.ledger.details import MovementDetails
@@ -90,10 +89,12 @@ def post_entries(transaction: Transaction, entries: Sequence[Entry]) -> None:
         for entry in entries
     ]
     transaction.execute(_INSERT_ENTRY, rows)
-    for entry in entries:
-        if isinstance(entry.account, LockedAccount):
-            change = {"account_id": entry.account.id, "amount_cents": entry.amount_cents}
-            transaction.execute(_ADD_TO_BALANCE, change)
+    changes = [
+        {"account_id": entry.account.id, "amount_cents": entry.amount_cents}
+        for entry in entries
+        if isinstance(entry.account, LockedAccount)
+    ]
+    transaction.execute(_ADD_TO_BALANCE, changes)
 
 
 def post_credit(

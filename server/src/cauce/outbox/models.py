@@ -1,4 +1,4 @@
-from sqlalchemy import Column, Integer, LargeBinary, Table
+from sqlalchemy import Column, Index, Integer, LargeBinary, Table
 
 from cauce.columns import ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
 
@@ -10,7 +10,8 @@ outbox_messages = Table(
     Column("topic", ENUM_TYPE, nullable=False),
     Column("encrypted_payload", LargeBinary, nullable=False),
     Column("failure_count", Integer, nullable=False),
-    Column("next_attempt_at", UtcDateTime, nullable=False, index=True),
+    Column("next_attempt_at", UtcDateTime, nullable=False),
     Column("expires_at", UtcDateTime),
     Column("created_at", UtcDateTime, nullable=False),
+    Index(None, "topic", "next_attempt_at"),
 )

@@ -1,7 +1,7 @@
 """Messages written in a business transaction and delivered later, at least once."""
 
 import asyncio
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -19,7 +19,7 @@ FIRST_RETRY_DELAY_SECONDS = 2
 MAX_RETRY_DELAY_SECONDS = 300
 ENCRYPTION_PURPOSE = "outbox_payload"
 
-Handlers = Mapping[str, Callable[[str], None]]
+Handler = Callable[[str], None]
 
 logger = structlog.get_logger()
 
@@ -29,7 +29,10 @@ _UPDATE_MESSAGE = update(outbox_messages).where(_IS_MESSAGE)
 _DELETE_MESSAGE = delete(outbox_messages).where(_IS_MESSAGE)
 _LOCK_DUE_MESSAGES = (
     select(outbox_messages)
-    .where(outbox_messages.c.next_attempt_at <= bindparam("now"))
+    .where(
+        outbox_messages.c.topic == bindparam("topic"),
+        outbox_messages.c.next_attempt_at <= bindparam("now"),
+    )
     .order_by(outbox_messages.c.next_attempt_at)
     .limit(BATCH_SIZE)
     .with_for_update(skip_locked=True)
@@ -66,17 +69,17 @@ def enqueue_message(
     )
 
 
-async def deliver_messages(database: Database, handlers: Handlers) -> None:
-    """Hand every due message to its topic's handler, outside any transaction."""
-    while messages := await database.run_write_transaction(_lease_messages):
+async def deliver_messages(database: Database, topic: str, handler: Handler) -> None:
+    """Hand every due message of `topic` to `handler`, outside any transaction."""
+    while messages := await database.run_write_transaction(_lease_messages, topic):
         results = await asyncio.gather(
-            *(asyncio.to_thread(_attempt_delivery, message, handlers) for message in messages)
+            *(asyncio.to_thread(_attempt_delivery, message, handler) for message in messages)
         )
         await database.run_write_transaction(_record_results, messages, results)
 
 
-def _lease_messages(transaction: Transaction) -> list[_Message]:
-    rows = transaction.execute(_LOCK_DUE_MESSAGES, {"now": transaction.now}).all()
+def _lease_messages(transaction: Transaction, topic: str) -> list[_Message]:
+    rows = transaction.execute(_LOCK_DUE_MESSAGES, {"topic": topic, "now": transaction.now}).all()
     lease_end = transaction.now + LEASE_DURATION
     for row in rows:
         transaction.execute(_UPDATE_MESSAGE, {"message_id": row.id, "next_attempt_at": lease_end})
@@ -92,14 +95,14 @@ def _lease_messages(transaction: Transaction) -> list[_Message]:
     ]
 
 
-def _attempt_delivery(message: _Message, handlers: Handlers) -> bool:
+def _attempt_delivery(message: _Message, handler: Handler) -> bool:
     """Return whether the message is finished with, as opposed to due for a retry."""
     log = logger.bind(message_id=message.id, topic=message.topic)
     if message.is_expired:
         log.warning("outbox_message_expired")
         return True
     try:
-        handlers[message.topic](message.payload)
+        handler(message.payload)
     except UndeliverableError:
         log.warning("outbox_message_undeliverable")
     except Exception as error:
