@@ -49,8 +49,7 @@ def test_seeded_history_fills_three_pages_with_every_outcome(client):
 
     movements = list_all_movements(client)
 
-    counts = Counter((movement["type"], movement["failureReason"]) for movement in movements)
-    expected_counts = {
+    assert Counter((movement["type"], movement["failureReason"]) for movement in movements) == {
         ("cardPurchase", None): 2,
         ("giftCard", None): 2,
         ("benefit", None): 6,
@@ -58,7 +57,6 @@ def test_seeded_history_fills_three_pages_with_every_outcome(client):
         ("storeWithdrawal", "cancelled"): 2,
         ("storeWithdrawal", "expired"): 2,
     }
-    assert {outcome: counts[outcome] for outcome in expected_counts} == expected_counts
 
 
 def test_seeded_holder_has_a_deposit_to_collect_and_no_balance(client):
