@@ -74,6 +74,37 @@ test('deletion warns about an uncollected deposit', async ({
   await expect(phone.getText('Tienes $3,000.00 por cobrar.')).toBeVisible();
 });
 
+test('deletion warns about saved gift codes', async ({ phone, simulator }) => {
+  await phone.openSignedIn(await simulator.createHolder({ hasHistory: true }));
+
+  await openProfileRow(phone, 'Eliminar mi cuenta');
+
+  await expect(phone.getText('Tienes tarjetas de regalo.')).toBeVisible();
+});
+
+test('a request whose response is lost still shows its folio', async ({
+  page,
+  phone,
+  simulator,
+}) => {
+  const holder = await simulator.createHolder();
+  await phone.openSignedIn(holder);
+  await openProfileRow(phone, 'Eliminar mi cuenta');
+  await phone.pressButton('Pedir la eliminación');
+  await page.route(
+    '**/api/me/deletion',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await phone.enterPin(holder.pin);
+
+  await expectHeading(phone, 'Vamos a eliminar tu cuenta', { timeout: 20_000 });
+});
+
 test('signing in before the erasure offers to cancel the request', async ({
   phone,
   simulator,

@@ -1,4 +1,4 @@
-import { expectHeading } from './flows';
+import { expectBalance, expectHeading } from './flows';
 import { testScreens } from './screens';
 import { expect } from './support';
 import {
@@ -59,6 +59,25 @@ testScreens('Case screens', async ({ checkScreen, page, phone, simulator }) => {
   await expectHeading(phone, 'Primero retira tu dinero');
   await checkScreen('deletion-refused');
 });
+
+testScreens(
+  'Crash screens',
+  async ({ checkScreen, page, phone, simulator }) => {
+    await phone.openSignedIn(await simulator.createHolder());
+    // A status that this version of the app does not know fails to render.
+    await page.route('**/api/cases', async route =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { items: [{ id: '1', status: 'unknown' }] },
+      }),
+    );
+    await openProfileRow(phone, 'Mis reportes');
+    await expectHeading(phone, 'Algo falló en la app');
+    await checkScreen('crash');
+    await phone.pressButton('Volver a abrir');
+    await expectBalance(phone, '$0.00');
+  },
+);
 
 testScreens('Deletion screens', async ({ checkScreen, phone, simulator }) => {
   const holder = await simulator.createHolder({ deposits: [{}] });

@@ -8,12 +8,12 @@ export const deletionApi = api.injectEndpoints({
       providesTags: ['Home'],
       // A stale overview must not describe the next request.
       keepUnusedDataFor: 0,
-      // Finds a request whose response was lost.
-      onQueryStarted: createSuccessHandler(({ request }, { dispatch }) => {
-        if (request) {
-          dispatch(userUpdated({ status: 'deletionRequested' }));
-        }
-      }),
+      // Catches up after a lost response, or a cancellation on another phone.
+      onQueryStarted: createSuccessHandler(({ request }, { dispatch }) =>
+        dispatch(
+          userUpdated({ status: request ? 'deletionRequested' : 'active' }),
+        ),
+      ),
     }),
     cancelDeletion: build.mutation({
       query: () => ({ method: 'POST', url: '/me/deletion/cancel' }),

@@ -13,6 +13,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import TabHeader from '../../components/TabHeader';
+import TextButton from '../../components/TextButton';
 import { signOut } from '../../store/sessionActions';
 import ConsequenceList from './ConsequenceList';
 
@@ -32,10 +33,9 @@ const DeletionRequestedScreen = () => {
         label={t('deletion.requested.cancel')}
         onPress={() => cancelDeletion()}
       />
-      <Button
-        label={t('deletion.requested.signOut')}
+      <TextButton
+        label={t('signOut.label')}
         onPress={() => dispatch(signOut())}
-        variant="outline"
       />
     </>
   );
