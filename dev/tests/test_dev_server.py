@@ -52,6 +52,13 @@ def test_seeded_history_fills_three_pages_with_every_outcome(client):
     assert Counter((movement["type"], movement["failureReason"]) for movement in movements) == {
         ("cardPurchase", None): 2,
         ("giftCard", None): 2,
+        ("atmWithdrawal", None): 1,
+        ("billPayment", None): 3,
+        ("branchWithdrawal", None): 1,
+        ("refund", None): 2,
+        ("storePayment", None): 1,
+        ("transferIn", None): 1,
+        ("transferOut", None): 1,
         ("benefit", None): 6,
         ("storeWithdrawal", None): 47,
         ("storeWithdrawal", "cancelled"): 2,
