@@ -4,18 +4,26 @@ import { useTranslation } from 'react-i18next';
 import PasswordField from './PasswordField';
 
 /** A required field of the enclosing Form, for the password that the holder already has. */
-const CurrentPasswordField = fieldProps => {
+const CurrentPasswordField = ({ name, ...inputProps }) => {
   const { t } = useTranslation();
 
   return (
     <Field
-      component={PasswordField}
-      label={t('common.password')}
+      name={name}
       validate={password =>
         password ? undefined : t('common.passwordRequired')
       }
-      {...fieldProps}
-    />
+    >
+      {({ input, meta }) => (
+        <PasswordField
+          input={input}
+          label={t('common.password')}
+          // An error on blur would move "forgot my password" while it is being pressed.
+          meta={{ ...meta, touched: meta.submitFailed }}
+          {...inputProps}
+        />
+      )}
+    </Field>
   );
 };
 

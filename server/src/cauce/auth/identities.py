@@ -50,5 +50,5 @@ def find_user_id(transaction: Transaction, curp: str) -> str | None:
     return transaction.execute(_SELECT_ID_BY_CURP, {"curp": curp}).scalar()
 
 
-def update_identity(transaction: Transaction, user_id: str, **columns: object) -> None:
+def update_identity(transaction: Transaction, user_id: str, /, **columns: object) -> None:
     transaction.execute(_UPDATE_USER, {"user_id": user_id, **columns})
