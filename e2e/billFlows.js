@@ -1,7 +1,7 @@
 import { SAMPLE_BILLS } from '../dev/simulator/sampleBills';
 import { expect } from './support';
 
-export const { electricity: BILL, ambiguous: AMBIGUOUS_BILL } = SAMPLE_BILLS;
+export const BILL = SAMPLE_BILLS.electricity;
 
 /** Resets the biller, whose settings outlive a test, and signs a new holder in. */
 export const openAsBillPayer = async (phone, simulator, holderOptions) => {

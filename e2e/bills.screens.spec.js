@@ -1,6 +1,5 @@
+import { SAMPLE_BILLS } from '../dev/simulator/sampleBills';
 import {
-  AMBIGUOUS_BILL,
-  BILL,
   expectText,
   getRow,
   openAsBillPayer,
@@ -44,7 +43,7 @@ testScreens('biller lists', async ({ checkScreen, page, phone, simulator }) => {
   await phone.pressButton('No, conservar');
   await phone.pressButton('Regresar');
   await getRow(phone, /Escanear mi recibo/).click();
-  await showBarcode(phone, AMBIGUOUS_BILL.barcode);
+  await showBarcode(phone, SAMPLE_BILLS.ambiguous.barcode);
   await expectHeading(phone, '¿De qué empresa es tu recibo?');
   await checkScreen('bill-choose');
 });
@@ -58,13 +57,13 @@ testScreens('bill look-ups', async ({ checkScreen, phone, simulator }) => {
   await expectText(phone, 'La empresa no reconoce esta referencia');
   await checkScreen('bill-reference-unknown');
   await phone.pressButton('Escanear mi recibo');
-  await showBarcode(phone, BILL.barcode);
+  await showBarcode(phone, SAMPLE_BILLS.electricity.barcode);
   await expectHeading(phone, 'No encontramos este recibo');
   await checkScreen('bill-unknown');
   await phone.pressButton('Regresar');
   await setBill(simulator, { behavior: 'unavailable' });
   await phone.pressButton('Escanear mi recibo');
-  await showBarcode(phone, BILL.barcode);
+  await showBarcode(phone, SAMPLE_BILLS.electricity.barcode);
   await expectText(phone, 'La empresa no responde');
   await checkScreen('bill-biller-down');
   await setBill(simulator, { amountCents: 0 });

@@ -65,7 +65,11 @@ def test_terms_other_than_the_current_ones_are_refused(holder, gateway, fields):
     error = pay_bill(holder, **fields).json()
 
     assert error["code"] == "bill_amount_changed"
-    assert error["details"] == {"amountCents": AMOUNT_CENTS, "feeCents": FEE_CENTS}
+    assert error["details"] == {
+        "amountCents": AMOUNT_CENTS,
+        "feeCents": FEE_CENTS,
+        "totalCents": TOTAL_CENTS,
+    }
     assert gateway.outcomes == {}
 
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -35,12 +36,16 @@ const SavedReferenceList = ({ items }) => {
                     lastDigits: reference.slice(-4),
                   })}
                   title={alias}
-                  trailing={<View />}
+                  trailing={
+                    <AppText color="link" variant="strong">
+                      {t('bills.saved.pay')}
+                    </AppText>
+                  }
                 />
               </View>
               <IconButton
-                color={colors.link}
-                icon="edit-2"
+                color={colors.textSecondary}
+                icon="more-vertical"
                 label={t('bills.saved.edit', { alias })}
                 onPress={() => navigation.navigate('SavedReference', { saved })}
               />

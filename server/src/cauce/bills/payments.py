@@ -52,7 +52,11 @@ def require_payable(due: AmountDue, body: BillPaymentBody) -> None:
         raise DomainError(
             ErrorCode.BILL_AMOUNT_CHANGED,
             f"Expected amountCents {due.amount_cents} and feeCents {due.fee_cents}",
-            {"amountCents": due.amount_cents, "feeCents": due.fee_cents},
+            {
+                "amountCents": due.amount_cents,
+                "feeCents": due.fee_cents,
+                "totalCents": due.amount_cents + due.fee_cents,
+            },
         )
     if due.recent_payment and not body.confirm_duplicate:
         raise DomainError(
