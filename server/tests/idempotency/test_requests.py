@@ -25,7 +25,7 @@ def fail_after_the_hold(monkeypatch, error):
     def raise_error(*_args):
         raise error
 
-    monkeypatch.setattr(service, "_insert_store_token", raise_error)
+    monkeypatch.setattr(service, "generate_digits", raise_error)
 
 
 def test_concurrent_requests_with_one_key_share_one_result(holder, chain, key):
