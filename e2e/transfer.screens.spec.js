@@ -64,7 +64,7 @@ testScreens(
     await checkScreen('radar');
     await fillTransfer(phone, LUIS, '5,000.01');
     await expect(
-      phone.getText('Puedes enviar hasta $5,000.00 cada vez.'),
+      phone.getText('Puedes enviar hasta $5,000.00 cada vez.', { exact: true }),
     ).toBeVisible();
     await checkScreen('transfer-over-limit');
     await phone.pressButton('$200');

@@ -19,6 +19,7 @@ from sqlalchemy import (
 
 from cauce.columns import UtcDateTime, metadata
 from cauce.database import Transaction, build_insert
+from cauce.errors import DomainError, ErrorCode
 
 attempt_counters = Table(
     "attempt_counters",
@@ -88,6 +89,16 @@ class AttemptLimit:
             resets_at = transaction.now + self.lockout
             transaction.execute(_UPDATE_COUNTER, {"key": key, "resets_at": resets_at})
         return Attempt(attempt_count <= self.max_count, is_last, resets_at)
+
+    def require_attempt(self, transaction: Transaction, subject: str) -> None:
+        """Count one attempt, and refuse it with `rate_limited` if it is over the limit."""
+        attempt = self.count_attempt(transaction, subject)
+        if not attempt.is_allowed:
+            raise DomainError(
+                ErrorCode.RATE_LIMITED,
+                f"Caller exceeded the {self.name} limit of {self.max_count}",
+                {"retryAt": attempt.resets_at},
+            )
 
     def find_blocked_until(self, transaction: Transaction, subject: str) -> datetime | None:
         key = self._hash_subject(transaction, subject)

@@ -32,7 +32,7 @@ class Worker:
         self._mailer = gateways.mailer
         self._push_sender = gateways.push_sender
 
-    async def deliver_outbox(self) -> None:
+    async def deliver_emails(self) -> None:
         await deliver_messages(self._database, EMAIL_TOPIC, partial(deliver_email, self._mailer))
 
     async def deliver_pushes(self) -> None:
@@ -66,7 +66,7 @@ class Worker:
     async def run_in_background(self) -> AsyncIterator[None]:
         """Give each job its own task, so that a slow SMTP server delays no other job."""
         tasks = [
-            asyncio.create_task(_repeat_job(self.deliver_outbox, interval_seconds=0.5)),
+            asyncio.create_task(_repeat_job(self.deliver_emails, interval_seconds=0.5)),
             asyncio.create_task(_repeat_job(self.deliver_pushes, interval_seconds=0.5)),
             asyncio.create_task(_repeat_job(self.finalize_holds, interval_seconds=5)),
             asyncio.create_task(_repeat_job(self.resend_bill_payments, interval_seconds=2)),

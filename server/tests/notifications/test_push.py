@@ -126,7 +126,7 @@ class TestWithGateway:
     def test_email_job_does_not_wait_for_pushes(self, server, holder):
         expected_rows = server.fetch_rows(outbox_messages)
 
-        server.deliver_outbox()
+        asyncio.run(server.app.state.worker.deliver_emails())
 
         assert [row.topic for row in expected_rows] == ["push"]
         assert server.fetch_rows(outbox_messages) == expected_rows

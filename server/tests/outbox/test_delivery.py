@@ -115,7 +115,7 @@ def test_message_of_a_crashed_worker_is_delivered_after_its_lease(server, smtp_s
     smtp_sink.start()
     queue_email(server)
     with server.database.begin_write() as transaction:
-        service._lease_messages(transaction)
+        service._lease_messages(transaction, "email")
 
     server.deliver_outbox()
     assert smtp_sink.messages.qsize() == 0

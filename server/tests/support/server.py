@@ -48,7 +48,8 @@ class Server:
         self.client = TestClient(self.app)
 
     def deliver_outbox(self):
-        asyncio.run(self.app.state.worker.deliver_outbox())
+        asyncio.run(self.app.state.worker.deliver_emails())
+        asyncio.run(self.app.state.worker.deliver_pushes())
 
     def resend_bill_payments(self):
         asyncio.run(self.app.state.worker.resend_bill_payments())

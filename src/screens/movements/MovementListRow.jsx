@@ -2,27 +2,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText';
+import DayHeading from '../../components/DayHeading';
 import MovementRow from '../../components/MovementRow';
-import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { colors, radii, spacing } from '../../theme';
 
 /** One recyclable row; the rows of a day together look like one card. */
 const MovementListRow = ({ movement, isFirstOfDay, isLastOfDay }) => {
   const { t } = useTranslation();
-  const formatDay = useRelativeDate('movements.day');
 
   return (
     <View style={styles.container}>
       {isFirstOfDay && (
-        <AppText
-          color="textSecondary"
-          role="heading"
-          style={styles.day}
-          variant="overline"
-        >
-          {formatDay(movement.createdAt)}
-        </AppText>
+        <DayHeading date={movement.createdAt} style={styles.day} />
       )}
       <View
         style={[
@@ -47,7 +38,7 @@ export default memo(MovementListRow);
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg },
-  day: { marginBottom: spacing.sm, marginTop: spacing.lg },
+  day: { marginTop: spacing.lg },
   row: { backgroundColor: colors.card },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import DayHeading from '../../components/DayHeading';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
-import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { colors, spacing, tones } from '../../theme';
 import {
   getNotificationAppearance,
@@ -20,23 +20,13 @@ import {
 const NotificationRow = ({ notification, isFirstOfDay, isNew }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatDay = useRelativeDate('movements.day');
   const { icon, tone } = getNotificationAppearance(notification);
   const { title, body } = getNotificationText(notification, t);
   const destination = getNotificationDestination(notification);
 
   return (
     <View style={styles.container}>
-      {isFirstOfDay && (
-        <AppText
-          color="textSecondary"
-          role="heading"
-          style={styles.day}
-          variant="overline"
-        >
-          {formatDay(notification.createdAt)}
-        </AppText>
-      )}
+      {isFirstOfDay && <DayHeading date={notification.createdAt} />}
       <Touchable onPress={() => navigation.navigate(...destination)}>
         <Card style={styles.card}>
           {isNew && (
@@ -68,7 +58,6 @@ export default memo(NotificationRow);
 
 const styles = StyleSheet.create({
   container: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
-  day: { marginVertical: spacing.sm },
   card: {
     alignItems: 'center',
     flexDirection: 'row',

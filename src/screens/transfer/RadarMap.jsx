@@ -68,6 +68,7 @@ const RadarMap = ({ position, holders = [] }) => {
       </View>
       {hasStreets && (
         <AppText
+          align="right"
           allowFontScaling={false}
           color="label"
           style={styles.credit}
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
     bottom: spacing.xs,
     fontWeight: '400',
     position: 'absolute',
+    left: spacing.sm,
     right: spacing.sm,
   },
 });

@@ -71,11 +71,11 @@ def erase_presence(transaction: Transaction, user_id: str) -> None:
 
 def store_presence(transaction: Transaction, user_id: str, position: Position) -> None:
     """Store the position. For a holder who is not visible, it only centres their own search."""
-    _count_update(transaction, user_id, UPDATE_LIMIT)
+    UPDATE_LIMIT.require_attempt(transaction, user_id)
     previous = _find_position(transaction, user_id)
     cell = geometry.get_grid_cell(position.lat, position.lng)
     if previous is None or geometry.get_grid_cell(previous.lat, previous.lng) != cell:
-        _count_update(transaction, user_id, RELOCATION_LIMIT)
+        RELOCATION_LIMIT.require_attempt(transaction, user_id)
     transaction.execute(
         _build_upsert(transaction.connection.dialect.name),
         {**dict(position), "user_id": user_id, "grid_row": cell[0], "updated_at": transaction.now},
@@ -128,16 +128,6 @@ def delete_stale_presences(transaction: Transaction) -> None:
 def _find_position(transaction: Transaction, user_id: str) -> Position | None:
     parameters = {"owner_id": user_id, "stale_at": transaction.now - PRESENCE_LIFETIME}
     return transaction.find_model(Position, _SELECT_POSITION, parameters)
-
-
-def _count_update(transaction: Transaction, user_id: str, limit: AttemptLimit) -> None:
-    attempt = limit.count_attempt(transaction, user_id)
-    if not attempt.is_allowed:
-        raise DomainError(
-            ErrorCode.RATE_LIMITED,
-            f"Holder exceeded the {limit.name} limit of {limit.max_count}",
-            {"retryAt": attempt.resets_at},
-        )
 
 
 def _round_to_step(value: float, step: int) -> int:
