@@ -1,11 +1,15 @@
 """For each path with an id, a function that creates the resource and returns its owner and id."""
 
-from sqlalchemy import insert
-
-from cauce.gift_cards.inventory import protect_code
-from cauce.gift_cards.models import gift_card_brands, gift_codes
 from cauce.partners.models import PartnerType
 from tests.support.bills import BILLER_ID, REFERENCE, create_biller
+from tests.support.cards import (
+    authorize_purchase,
+    buy_gift_card,
+    create_brand,
+    create_processor,
+    reveal_card,
+    stock_codes,
+)
 from tests.support.cases import create_case, create_debit
 from tests.support.clients import PIN, generate_key, get_result
 from tests.support.factories import create_chain, create_deposit, create_partner_client
@@ -32,15 +36,9 @@ def create_saved_reference(holder):
 
 
 def create_gift_card(holder):
-    brand = {"id": "juego", "name": "Juego", "category": "gaming", "color": "#000000"}
-    offer = {"denominations_cents": [10_000], "instructions": "", "is_active": True}
-    with holder.server.database.begin_write() as transaction:
-        transaction.execute(insert(gift_card_brands), brand | offer)
-        code = protect_code(transaction.keyring, "ABCD-EFGH-1234")
-        stock = {"brand_id": "juego", "denomination_cents": 10_000}
-        transaction.execute(insert(gift_codes), code | stock)
-    body = {"brandId": "juego", "denominationCents": 10_000, "pin": PIN}
-    return holder, post_resource(holder, "/giftcards", **body)["id"]
+    create_brand(holder.server)
+    stock_codes(holder.server, ["ABCD-EFGH-1234"])
+    return holder, get_result(buy_gift_card(holder))["id"]
 
 
 def create_atm_order(holder):
@@ -63,11 +61,9 @@ def create_store_payment(holder):
 
 
 def create_card_authorization(holder):
-    processor = create_partner_client(holder.server, PartnerType.CARD, "Procesador")
-    card = post_resource(holder, "/card/reveal", pin=PIN)
-    body = {name: card[name] for name in ("pan", "expiry", "cvv")}
-    body |= {"amountCents": 10_000, "merchantName": "Tienda"}
-    return processor, post_resource(processor, "/partner/card/authorizations", **body)["id"]
+    processor = create_processor(holder.server)
+    card = reveal_card(holder)
+    return processor, get_result(authorize_purchase(processor, card))["id"]
 
 
 def get_session(holder):
