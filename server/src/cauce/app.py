@@ -7,10 +7,10 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from cauce.api.admission import AdmissionControl
 from cauce.api.error_handlers import add_error_handlers
 from cauce.api.health import router as health_router
 from cauce.api.middleware import BodyLimitMiddleware, ResponseMiddleware
-from cauce.api.rate_limit import AddressRateLimiter
 from cauce.auth.router import router as auth_router
 from cauce.benefits.router import router as benefits_router
 from cauce.bills.router import router as bills_router
@@ -88,7 +88,7 @@ def create_app(settings: Settings, clock: Clock, gateways: Gateways) -> FastAPI:
     app.state.database = open_database(settings, clock)
     app.state.worker = Worker(app.state.database, gateways)
     app.state.biller_gateway = gateways.biller
-    app.state.rate_limiter = AddressRateLimiter(settings.anonymous_requests_per_minute, clock)
+    app.state.admission = AdmissionControl(settings, clock, app.state.database)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ResponseMiddleware, clock=clock)

@@ -44,6 +44,9 @@ class BatchExecutor(Generic[Resource]):
         self._threads.submit(self._run_batch)
         return asyncio.wrap_future(future)
 
+    def count_queued_jobs(self) -> int:
+        return self._queue.qsize()
+
     def shutdown(self) -> None:
         self._threads.shutdown()
 

@@ -1,7 +1,9 @@
 """Settings, read from CAUCE_* environment variables."""
 
-from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from typing import Annotated
+
+from pydantic import Field, HttpUrl, IPvAnyNetwork, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -28,6 +30,14 @@ class Settings(BaseSettings):
     push_gateway_url: HttpUrl | None = Field(default=None, repr=False)
     card_bin: str = Field(default="999999", pattern=r"^[1-9][0-9]{5}([0-9]{2})?$")
     anonymous_requests_per_minute: int = Field(default=600, ge=1)
+    holder_requests_per_minute: int = Field(default=6_000, ge=1)
+    partner_requests_per_minute: int = Field(default=60_000, ge=1)
+    trusted_proxies: Annotated[tuple[IPvAnyNetwork, ...], NoDecode] = ()
+
+    @field_validator("trusted_proxies", mode="before")
+    @classmethod
+    def split_trusted_proxies(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("database_url")
     @classmethod

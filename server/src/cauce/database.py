@@ -57,7 +57,10 @@ def _build_list_adapter(model: type[BaseModel]) -> TypeAdapter[list[Any]]:
 class Transaction:
     """What a service needs: a connection, the keys, and one instant `now` for all its checks."""
 
-    def __init__(self, connection: Connection, clock: Clock, keyring: Keyring) -> None:
+    def __init__(
+        self, connection: Connection, clock: Clock, keyring: Keyring, settings: Settings
+    ) -> None:
+        self.settings = settings
         self.connection = connection
         self.keyring = keyring
         self.now = clock.now()
@@ -148,6 +151,7 @@ class Database:
         self.engine = _create_engine(make_url(settings.database_url))
         self._clock = clock
         self._keyring = Keyring(settings.secret_key.get_secret_value())
+        self._settings = settings
         if self.engine.dialect.name == "sqlite":
             self._begin_read_sql = "BEGIN"
             self._begin_write_sql = "BEGIN IMMEDIATE"
@@ -157,15 +161,15 @@ class Database:
             self._begin_write_sql = "SET TRANSACTION ISOLATION LEVEL READ COMMITTED"
             # Requests that shared a transaction would take their row locks out of order.
             thread_count, batch_size = POSTGRESQL_THREAD_COUNT, 1
-        self._read_executor = BatchExecutor(self.begin_read, thread_count, batch_size)
-        self._write_executor = BatchExecutor(self.begin_write, thread_count, batch_size)
+        self.read_executor = BatchExecutor(self.begin_read, thread_count, batch_size)
+        self.write_executor = BatchExecutor(self.begin_write, thread_count, batch_size)
 
     @contextmanager
     def begin_read(self) -> Iterator[Transaction]:
         """Open a consistent snapshot that blocks no writer."""
         with self.engine.connect() as connection:
             connection.exec_driver_sql(self._begin_read_sql)
-            yield Transaction(connection, self._clock, self._keyring)
+            yield Transaction(connection, self._clock, self._keyring, self._settings)
 
     @contextmanager
     def begin_write(self) -> Iterator[Transaction]:
@@ -173,7 +177,7 @@ class Database:
         with self.engine.connect() as connection:
             connection.exec_driver_sql(self._begin_write_sql)
             try:
-                yield Transaction(connection, self._clock, self._keyring)
+                yield Transaction(connection, self._clock, self._keyring, self._settings)
             except CommittingError:
                 _commit_transaction(connection)
                 raise
@@ -189,7 +193,7 @@ class Database:
             transaction.refresh_time()
             return function(transaction, *args, **kwargs)
 
-        return await self._read_executor.submit_job(call_function)
+        return await self.read_executor.submit_job(call_function)
 
     async def run_write_transaction(
         self,
@@ -204,9 +208,9 @@ class Database:
             with transaction.begin_savepoint():
                 return function(transaction, *args, **kwargs)
 
-        return await self._write_executor.submit_job(call_function)
+        return await self.write_executor.submit_job(call_function)
 
     def close(self) -> None:
-        self._read_executor.shutdown()
-        self._write_executor.shutdown()
+        self.read_executor.shutdown()
+        self.write_executor.shutdown()
         self.engine.dispose()

@@ -26,6 +26,8 @@ class ErrorCode(StrEnum):
     REQUEST_TOO_LARGE = "request_too_large", 413
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
+    SERVER_BUSY = "server_busy", 503
+    NOT_READY = "not_ready", 503
 
     CURP_NOT_IN_ROSTER = "curp_not_in_roster", 422
     CURP_ALREADY_REGISTERED = "curp_already_registered", 409
@@ -86,6 +88,7 @@ class ErrorCode(StrEnum):
 
     GIFT_CARD_NOT_OFFERED = "gift_card_not_offered", 404
     GIFT_CARD_SOLD_OUT = "gift_card_sold_out", 409
+    GIFT_CARD_REFUNDED = "gift_card_refunded", 409
 
     CARD_NOT_FOUND = "card_not_found", 404
     CARD_LOCKED = "card_locked", 409
@@ -140,6 +143,15 @@ class DomainError(CauceError):
         self.code = code
         self.message = message
         self.details: dict[str, JsonValue] = to_jsonable_python(details or {})
+
+
+class ServerBusyError(DomainError):
+    """A queue is full. Raised only while the request has changed nothing."""
+
+    RETRY_AFTER_SECONDS = 5
+
+    def __init__(self, queue_name: str) -> None:
+        super().__init__(ErrorCode.SERVER_BUSY, f"The {queue_name} queue is full; nothing was done")
 
 
 class CommittingError(DomainError):

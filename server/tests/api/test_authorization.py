@@ -10,6 +10,7 @@ HOLDER_SCHEME = "holderAccessToken"
 PARTNER_SCHEME = "partnerApiKey"
 ANONYMOUS_ROUTES = {
     "GET /health",
+    "GET /ready",
     "POST /login",
     "POST /logout",
     "POST /recovery",

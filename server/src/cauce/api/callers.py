@@ -89,6 +89,7 @@ class BearerScheme(SecurityBase, Generic[CallerType]):
         scheme, token = get_authorization_scheme_param(request.headers.get("authorization"))
         if scheme.lower() != "bearer" or not token:
             raise DomainError(ErrorCode.INVALID_TOKEN, "Authorization header has no bearer token")
+        request.app.state.admission.admit_token_request(request.scope, self.scheme_name, token)
         return self._caller_class(request, token)
 
 
@@ -97,8 +98,8 @@ async def get_database(request: Request) -> Database:
     return database
 
 
-async def limit_anonymous_rate(request: Request) -> None:
-    request.app.state.rate_limiter.count_request(request.client.host if request.client else "")
+async def admit_anonymous_request(request: Request) -> None:
+    request.app.state.admission.admit_anonymous_request(request.scope)
 
 
 holder_scheme = BearerScheme("holderAccessToken", HolderCaller)
@@ -107,4 +108,4 @@ partner_scheme = BearerScheme("partnerApiKey", PartnerCaller)
 Holder = Annotated[HolderCaller, Depends(holder_scheme)]
 Partner = Annotated[PartnerCaller, Depends(partner_scheme)]
 RequestDatabase = Annotated[Database, Depends(get_database)]
-Anonymous = Depends(limit_anonymous_rate)
+Anonymous = Depends(admit_anonymous_request)

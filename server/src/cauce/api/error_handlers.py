@@ -4,9 +4,13 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
-from cauce.errors import DomainError, ErrorCode
+from cauce.errors import DomainError, ErrorCode, ServerBusyError
 from cauce.schemas import ErrorBody
 
+_HEADERS_BY_HTTP_STATUS = {
+    401: {"WWW-Authenticate": "Bearer"},
+    503: {"Retry-After": str(ServerBusyError.RETRY_AFTER_SECONDS)},
+}
 _CODE_BY_HTTP_STATUS = {
     code.http_status: code
     for code in (ErrorCode.NOT_FOUND, ErrorCode.METHOD_NOT_ALLOWED, ErrorCode.REQUEST_TOO_LARGE)
@@ -18,7 +22,7 @@ def build_error_response(error: DomainError) -> Response:
     return Response(
         ErrorBody.from_error(error).model_dump_json(),
         status,
-        headers={"WWW-Authenticate": "Bearer"} if status == 401 else None,
+        headers=_HEADERS_BY_HTTP_STATUS.get(status),
         media_type="application/json",
     )
 

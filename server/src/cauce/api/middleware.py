@@ -1,5 +1,7 @@
 """Pure ASGI middleware; BaseHTTPMiddleware would add a task and two streams to each request."""
 
+import itertools
+import secrets
 import time
 
 import structlog
@@ -41,12 +43,16 @@ class ResponseMiddleware:
     def __init__(self, app: ASGIApp, clock: Clock) -> None:
         self._app = app
         self._clock = clock
+        # A random prefix per process and a counter make ids unique without a system call each.
+        self._id_prefix = secrets.token_hex(6)
+        self._request_numbers = itertools.count(1)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
         started_at = time.perf_counter()
+        request_id = f"{self._id_prefix}-{next(self._request_numbers):x}"
         status: int | None = None
 
         async def send_with_headers(message: Message) -> None:
@@ -57,18 +63,20 @@ class ResponseMiddleware:
                     *message["headers"],
                     (b"x-server-time", b"%d" % round(self._clock.now().timestamp() * 1000)),
                     (b"cache-control", b"no-store"),
+                    (b"x-request-id", request_id.encode()),
                 ]
             await send(message)
 
         try:
             await self._app(scope, receive, send_with_headers)
         except Exception:
-            logger.exception("request_failed", method=scope["method"], path=scope["path"])
+            logger.exception("request_failed", request_id=request_id, path=scope["path"])
             if status is None:
                 error = DomainError(ErrorCode.INTERNAL_ERROR, "Unexpected server error")
                 await build_error_response(error)(scope, receive, send_with_headers)
         logger.info(
             "request",
+            request_id=request_id,
             method=scope["method"],
             path=scope["path"],
             status=status,

@@ -9,7 +9,10 @@ def create_router(tag: str) -> APIRouter:
         tags=[tag],
         responses={
             "4XX": {"model": ErrorBody, "description": "Refusal; no money moved"},
-            "5XX": {"model": ErrorBody, "description": "Server failure; the outcome is unknown"},
+            "5XX": {
+                "model": ErrorBody,
+                "description": "The outcome is unknown, unless the code is server_busy",
+            },
         },
         generate_unique_id_function=lambda route: route.name,
     )

@@ -9,6 +9,11 @@ from cauce.app import create_api
 from cauce.cli.support import open_command_database, report_errors
 from cauce.config import load_settings
 from cauce.gateways import create_gateways
+from cauce.logs import LIBRARY_LOG_CONFIG
+
+# Longer than the usual 60 seconds of a proxy, which then never reuses a closing connection.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 25
 
 
 def serve_api(
@@ -19,7 +24,8 @@ def serve_api(
     """Run the API and the background worker."""
     # Report a bad setting here, once, rather than as a traceback from each process.
     with open_command_database():
-        create_gateways(load_settings())
+        settings = load_settings()
+        create_gateways(settings)
     uvicorn.run(
         "cauce.app:create_app_from_environment",
         factory=True,
@@ -27,7 +33,12 @@ def serve_api(
         port=port,
         workers=workers,
         access_log=False,
+        log_config=LIBRARY_LOG_CONFIG,
         server_header=False,
+        proxy_headers=bool(settings.trusted_proxies),
+        forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
 
