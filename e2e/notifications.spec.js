@@ -94,3 +94,25 @@ test('announces a new deposit', async ({ advanceClock, phone, simulator }) => {
     ]);
   await expect(phone.getText('Ya puedes cobrar')).toBeVisible();
 });
+
+test("lists a scripted transfer in the simulator's tray", async ({
+  page,
+  phone,
+  simulator,
+}) => {
+  const holder = await simulator.createHolder();
+  await phone.openSignedIn(holder);
+  await page.goto('/');
+  const app = page.frameLocator('iframe');
+  for (const digit of holder.pin) {
+    await app.getByRole('button', { name: digit, exact: true }).click();
+  }
+  await expect(app.getByText('Saldo disponible')).toBeVisible();
+
+  await page.getByLabel('Notification permission').selectOption('granted');
+  await page.getByRole('button', { name: 'Emit a scripted transfer' }).click();
+
+  await expect(
+    page.getByRole('button', { name: /^Recibiste \$200\.00: De Luis M\./ }),
+  ).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { MOVEMENT_TYPES } from './movements';
 const SECURITY_APPEARANCE = { icon: 'shield', tone: 'violet' };
 const APPEARANCES = {
   cardDeclined: { icon: 'credit-card', tone: 'error' },
+  billDeclined: { icon: 'file-text', tone: 'error' },
   depositAvailable: { icon: 'download', tone: 'success' },
   disputeResolved: { icon: 'message-circle', tone: 'navy' },
 };

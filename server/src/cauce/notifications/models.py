@@ -9,6 +9,7 @@ class NotificationType(StrEnum):
     CREDIT = "credit"
     DEBIT = "debit"
     CARD_DECLINED = "cardDeclined"
+    BILL_DECLINED = "billDeclined"
     DEPOSIT_AVAILABLE = "depositAvailable"
     DISPUTE_RESOLVED = "disputeResolved"
     NEW_SIGN_IN = "newSignIn"
