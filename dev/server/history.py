@@ -32,7 +32,9 @@ EXPIRED_DAYS_AGO = frozenset([9, 121])
 
 def travel_to_time(transaction: Transaction, instant: datetime) -> Transaction:
     """Return the same database transaction with its clock stopped at `instant`."""
-    return Transaction(transaction.connection, FixedClock(instant), transaction.keyring)
+    return Transaction(
+        transaction.connection, FixedClock(instant), transaction.keyring, transaction.settings
+    )
 
 
 def list_history_deposits(curp: str) -> list[NewDeposit]:

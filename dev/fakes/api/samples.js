@@ -12,6 +12,8 @@ export const user = {
   username: 'rosa4821',
   status: 'active',
   hasPin: true,
+  alias: 'Rosa M. · 4821',
+  radarVisible: false,
   createdAt: '2026-07-01T16:00:00Z',
 };
 
@@ -75,5 +77,6 @@ export const home = {
   deposits: [deposit],
   nextDeposit: null,
   activeTokens: [],
+  inbox: { lastSequence: 0, unreadCount: 0 },
   movements: [],
 };

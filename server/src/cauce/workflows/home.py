@@ -7,6 +7,8 @@ from cauce.ledger.accounts import get_balance
 from cauce.ledger.history import list_recent_movements
 from cauce.ledger.recovery_limit import AccountState, get_account_state
 from cauce.ledger.schemas import Balance, Movement
+from cauce.notifications.schemas import InboxStatus
+from cauce.notifications.service import get_inbox_status
 from cauce.schemas import ApiModel
 from cauce.users.schemas import User
 from cauce.users.service import get_user
@@ -24,6 +26,7 @@ class Home(ApiModel):
     next_deposit: Deposit | None
     active_tokens: list[Token]
     movements: list[Movement]
+    inbox: InboxStatus
 
 
 def get_home(transaction: Transaction, user_id: str) -> Home:
@@ -37,4 +40,5 @@ def get_home(transaction: Transaction, user_id: str) -> Home:
         next_deposit=next(future_deposits, None),
         active_tokens=list_issued_tokens(transaction, user_id).items,
         movements=list_recent_movements(transaction, user_id, RECENT_MOVEMENT_COUNT),
+        inbox=get_inbox_status(transaction, user_id),
     )
