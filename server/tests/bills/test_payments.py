@@ -150,6 +150,14 @@ def test_pending_payment_is_a_duplicate_at_any_age(holder, clock):
     assert get_refusal(pay_bill(holder)) == DUPLICATE_REFUSAL
 
 
+@pytest.mark.usefixtures("pending_payment")
+def test_duplicate_warning_starts_when_a_pending_payment_completes(server, holder):
+    server.clock.advance(days=3)
+    server.resend_bill_payments()
+
+    assert get_refusal(pay_bill(holder)) == DUPLICATE_REFUSAL
+
+
 def test_confirmed_duplicate_is_paid(holder):
     pay_bill(holder)
 

@@ -27,6 +27,11 @@ def get_newest_movement(holder):
     return holder.list_movements(type="billPayment")[0]
 
 
+def list_declines(holder):
+    items = get_result(holder.get("/notifications"))["items"]
+    return [item["values"] for item in items if item["type"] == "billDeclined"]
+
+
 @pytest.mark.parametrize(
     "fault",
     [
@@ -69,6 +74,24 @@ def test_worker_releases_a_payment_that_was_declined(server, holder, gateway, pe
 
     assert get_newest_movement(holder)["status"] == "failed"
     assert holder.get_balances() == (300_000, 300_000)
+
+
+def test_holder_is_notified_of_a_late_decline(server, holder, gateway, pending_payment):
+    gateway.outcomes[pending_payment["id"]] = "declined"
+
+    resend_after(server, seconds=10)
+
+    (decline,) = list_declines(holder)
+    assert (decline["movementId"], decline["amountCents"]) == (pending_payment["id"], TOTAL_CENTS)
+
+
+@pytest.mark.parametrize(("paid_cents", "expected_count"), [(0, 1), (AMOUNT_CENTS, 0)])
+def test_operator_settlement_notifies_a_decline_only_if_unpaid(
+    holder, run_command, pending_payment, paid_cents, expected_count
+):
+    run_command("settle", pending_payment["folio"], f"--delivered-cents={paid_cents}")
+
+    assert len(list_declines(holder)) == expected_count
 
 
 @pytest.mark.parametrize("failing_step", ["send_payment", "settle_payment"])

@@ -55,6 +55,8 @@ bill_payments = Table(
     Column("attempt_count", Integer, nullable=False),
     # NULL once the payment is settled.
     Column("next_attempt_at", UtcDateTime, index=True),
+    # When the biller's confirmation arrived, which can be days after the movement began.
+    Column("paid_at", UtcDateTime),
     Index(None, "account_id", "biller_id", "reference"),
 )
 

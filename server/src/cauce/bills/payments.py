@@ -18,6 +18,9 @@ from cauce.ledger.holds import capture_hold, create_hold, release_hold
 from cauce.ledger.models import FailureReason, MovementStatus, MovementType, movements
 from cauce.ledger.postings import NewMovement
 from cauce.ledger.schemas import Movement
+from cauce.notifications.models import NotificationType
+from cauce.notifications.schemas import NotificationValues
+from cauce.notifications.service import record_notification
 
 # Longer than the gateway's timeout, so that the delay is also the lease of an attempt.
 FIRST_RETRY_DELAY_SECONDS = 10
@@ -31,7 +34,7 @@ _INSERT_PAYMENT = insert(bill_payments)
 _UPDATE_PAYMENT = update(bill_payments).where(_IS_PAYMENT)
 _SELECT_ACCOUNT_ID = select(bill_payments.c.account_id).where(_IS_PAYMENT)
 _SELECT_PENDING_ORDER = (
-    select(bill_payments, movements.c.amount_cents)
+    select(bill_payments, movements.c.amount_cents, movements.c.fee_cents, movements.c.counterparty)
     .join(movements, movements.c.id == bill_payments.c.movement_id)
     .where(_IS_PAYMENT, movements.c.status == MovementStatus.PENDING.value)
 )
@@ -138,9 +141,16 @@ def end_payment_hold(
         capture_hold(transaction, account, movement_id, paid_cents, f"biller:{order.biller_id}")
     elif paid_cents == 0:
         release_hold(transaction, account, movement_id, FailureReason.DECLINED)
+        values = NotificationValues(
+            movement_id=movement_id,
+            amount_cents=order.amount_cents + order.fee_cents,
+            counterparty=order.counterparty,
+        )
+        record_notification(transaction, account.id, NotificationType.BILL_DECLINED, values)
     else:
         raise CauceError(f"this bill settles for 0 or {order.amount_cents} cents, got {paid_cents}")
-    transaction.execute(_UPDATE_PAYMENT, {**parameters, "next_attempt_at": None})
+    settlement = {"next_attempt_at": None, "paid_at": transaction.now if paid_cents else None}
+    transaction.execute(_UPDATE_PAYMENT, parameters | settlement)
 
 
 def _lease_due_payments(transaction: Transaction) -> list[str]:

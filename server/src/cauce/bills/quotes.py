@@ -32,7 +32,7 @@ _SELECT_RECENT_PAYMENT = (
         bill_payments.c.reference == bindparam("reference"),
         (movements.c.status == MovementStatus.PENDING.value)
         | (movements.c.status == MovementStatus.COMPLETED.value)
-        & (movements.c.created_at > bindparam("window_start")),
+        & (bill_payments.c.paid_at > bindparam("window_start")),
     )
     .order_by(bill_payments.c.movement_id.desc())
     .limit(1)
