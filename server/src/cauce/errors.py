@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     REQUEST_TOO_LARGE = "request_too_large", 413
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
+    DATABASE_UNAVAILABLE = "database_unavailable", 503
     SERVER_BUSY = "server_busy", 503
     NOT_READY = "not_ready", 503
 

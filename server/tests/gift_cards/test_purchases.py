@@ -4,9 +4,12 @@ from functools import partial
 import pytest
 from sqlalchemy import delete, update
 
+from cauce.disputes.resolution import DISPUTE_ACCOUNT
 from cauce.gift_cards.models import gift_card_brands, gift_codes
 from cauce.gift_cards.reconciliation import GIFT_CARD_CHECKS
+from cauce.ledger.accounts import lock_account
 from cauce.ledger.reconciliation import find_violations
+from cauce.ledger.refunds import refund_movement
 from tests.support.cards import buy_gift_card, create_brand, reveal_gift_code, stock_codes
 from tests.support.clients import (
     WRONG_PIN,
@@ -34,6 +37,12 @@ def gift_card(holder):
 def get_stock(holder):
     (brand,) = get_result(holder.get("/giftcards/brands"))["items"]
     return {item["denominationCents"]: item["isInStock"] for item in brand["denominations"]}
+
+
+def refund_gift_card(holder, gift_card, amount_cents=None):
+    with holder.server.database.begin_write() as transaction:
+        account = lock_account(transaction, holder.id)
+        refund_movement(transaction, account, gift_card["id"], amount_cents, DISPUTE_ACCOUNT)
 
 
 def test_catalogue_marks_each_denomination_by_its_stock(holder):
@@ -130,6 +139,28 @@ def test_frozen_account_reveals_no_code(holder, gift_card):
     freeze_account(holder)
 
     assert get_refusal(reveal_gift_code(holder, gift_card["id"])) == (409, "account_frozen")
+
+
+@pytest.mark.parametrize(
+    ("refund_cents", "expected_refusal"),
+    [(9_999, (200, None)), (10_000, (409, "gift_card_refunded"))],
+)
+def test_only_a_full_refund_ends_the_reveal(holder, gift_card, refund_cents, expected_refusal):
+    refund_gift_card(holder, gift_card, refund_cents)
+
+    assert get_refusal(reveal_gift_code(holder, gift_card["id"])) == expected_refusal
+
+
+def test_list_omits_a_refunded_card(holder, gift_card):
+    refund_gift_card(holder, gift_card)
+
+    assert get_result(holder.get("/giftcards"))["items"] == []
+
+
+def test_refunded_code_is_not_sold_again(holder, gift_card):
+    refund_gift_card(holder, gift_card)
+
+    assert get_refusal(buy_gift_card(holder)) == (409, "gift_card_sold_out")
 
 
 def test_another_holder_cannot_reveal_the_code(server, gift_card):

@@ -58,7 +58,7 @@ const ReceiptView = ({ movement }) => {
       header={<ScreenHeader title={t('receipt.header')} />}
     >
       <ErrorNotice error={shareError} />
-      {movement.type === 'giftCard' && (
+      {movement.type === 'giftCard' && movement.status === 'completed' && (
         <GiftCodeLink movementId={movement.id} />
       )}
       {movement.status === 'pending' && (

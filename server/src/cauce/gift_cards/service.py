@@ -9,11 +9,13 @@ from cauce.gift_cards.models import gift_card_brands, gift_codes
 from cauce.gift_cards.schemas import GiftCard, GiftCardPage, RevealedGiftCode
 from cauce.ledger.accounts import LockedAccount, require_not_frozen
 from cauce.ledger.history import PAGE_SIZE
-from cauce.ledger.models import MovementType, movements
+from cauce.ledger.models import MovementStatus, MovementType, movements
 from cauce.ledger.postings import NewMovement, post_debit
 
 _IS_OWNED = gift_codes.c.account_id == bindparam("account_id")
 _IS_GIFT_CARD = gift_codes.c.movement_id == bindparam("gift_card_id")
+# A purchase that is refunded in full is reversed. Its code is neither shown nor sold again.
+_IS_PAID = movements.c.status == MovementStatus.COMPLETED.value
 _SELECT_GIFT_CARDS = (
     select(
         movements.c.id,
@@ -30,11 +32,13 @@ _SELECT_GIFT_CARDS = (
     .where(_IS_OWNED)
 )
 _SELECT_GIFT_CARD = _SELECT_GIFT_CARDS.where(_IS_GIFT_CARD)
-_SELECT_FIRST_PAGE = _SELECT_GIFT_CARDS.order_by(gift_codes.c.movement_id.desc()).limit(
-    PAGE_SIZE + 1
+_SELECT_FIRST_PAGE = (
+    _SELECT_GIFT_CARDS.where(_IS_PAID)
+    .order_by(gift_codes.c.movement_id.desc())
+    .limit(PAGE_SIZE + 1)
 )
 _SELECT_NEXT_PAGE = _SELECT_FIRST_PAGE.where(gift_codes.c.movement_id < bindparam("cursor"))
-_SELECT_CODE = select(gift_codes.c.encrypted_code).where(_IS_GIFT_CARD)
+_SELECT_CODE = select(gift_codes.c.encrypted_code).join(movements).where(_IS_GIFT_CARD, _IS_PAID)
 
 
 def buy_gift_card(
@@ -69,5 +73,7 @@ def reveal_gift_code(
 ) -> RevealedGiftCode:
     gift_card = get_gift_card(transaction, account.id, gift_card_id)
     require_not_frozen(account)
-    ciphertext = transaction.execute(_SELECT_CODE, {"gift_card_id": gift_card.id}).scalar_one()
+    ciphertext = transaction.execute(_SELECT_CODE, {"gift_card_id": gift_card.id}).scalar()
+    if ciphertext is None:
+        raise DomainError(ErrorCode.GIFT_CARD_REFUNDED, "Gift card was refunded in full")
     return RevealedGiftCode(redemption_code=transaction.keyring.decrypt(CODE_PURPOSE, ciphertext))
