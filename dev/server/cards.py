@@ -16,7 +16,7 @@ from cauce.database import Database, Transaction
 from cauce.folios import FOLIO_ALPHABET
 from cauce.gift_cards.inventory import list_brands
 from cauce.gift_cards.service import buy_gift_card
-from cauce.imports.gift_codes import CodeFormat, build_gift_code_importer
+from cauce.imports.gift_codes import build_gift_code_importer
 from cauce.imports.runner import import_file
 from cauce.ledger.accounts import lock_account
 from cauce.partners.models import PartnerType, partners
@@ -43,7 +43,7 @@ def stock_gift_codes(database: Database) -> None:
         path = Path(directory) / "gift_codes.csv"
         with path.open("w", encoding="utf-8", newline="") as file:
             csv.writer(file).writerows([("brand", "denomination", "code"), *rows])
-        import_file(database, build_gift_code_importer(database, CodeFormat()), path)
+        import_file(database, build_gift_code_importer(database), path)
 
 
 def create_card_history(transaction: Transaction, user_id: str, today: date) -> None:

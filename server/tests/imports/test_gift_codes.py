@@ -6,7 +6,7 @@ from cauce.cli.main import app
 from cauce.gift_cards.inventory import CODE_PURPOSE
 from cauce.gift_cards.models import gift_codes
 from cauce.imports.errors import ImportFileError
-from cauce.imports.gift_codes import CodeFormat, build_gift_code_importer
+from cauce.imports.gift_codes import build_gift_code_importer
 from cauce.imports.runner import import_file
 from tests.support.cards import buy_gift_card, create_brand
 from tests.support.clients import get_refusal, get_result
@@ -24,11 +24,10 @@ def brand(server):
 
 @pytest.fixture
 def import_codes(database, import_lines):
-    def import_with_format(*lines, header=HEADER, **format_options):
-        importer = build_gift_code_importer(database, CodeFormat(**format_options))
-        return import_lines(importer, *lines, header=header)
+    def import_code_lines(*lines, header=HEADER):
+        return import_lines(build_gift_code_importer(database), *lines, header=header)
 
-    return import_with_format
+    return import_code_lines
 
 
 def load_codes(server):
@@ -40,13 +39,10 @@ def load_codes(server):
 
 
 def test_command_stocks_a_code_that_can_be_bought(settings, holder, file_path):
-    file_path.write_text(f"{HEADER}\npixelandia,100,0012345678901000")
+    file_path.write_text(f"{HEADER}\npixelandia,100,123456789012")
     environment = {"CAUCE_DATABASE_URL": settings.database_url, "CAUCE_SECRET_KEY": SECRET_KEY}
-    options = ["--digit-count", "16", "--allow-trailing-zeros"]
 
-    result = CliRunner().invoke(
-        app, ["import-gift-codes", str(file_path), *options], env=environment
-    )
+    result = CliRunner().invoke(app, ["import-gift-codes", str(file_path)], env=environment)
 
     assert "Total: $100.00 ($100.00 new)" in result.stdout
     assert buy_gift_card(holder).status_code == 200
@@ -105,45 +101,64 @@ def test_invalid_row_stocks_nothing_and_is_not_quoted(server, import_codes, line
 
 
 @pytest.mark.parametrize(
-    ("code", "digit_count", "expected_cause"),
+    ("codes", "expected_cause"),
     [
-        ("1.23457E+15", 16, "converted to a number"),
-        ('"1,23457E+15"', 16, "converted to a number"),
-        ("1E+15", 16, "converted to a number"),
-        ('"123,456,789"', 9, "converted to a number"),
-        ("04-ene-27", None, "converted to a date"),
-        ("1234567890", None, "pass --digit-count"),
-        ("1 234 567 890", None, "pass --digit-count"),
-        ("1234567890", 12, "has 10 digits instead of 12"),
-        ("1234567890123450", 16, "only zeros after digit 15"),
+        (["1.23457E+15"], "converted to a number"),
+        (['"1,23457E+15"'], "converted to a number"),
+        (["1E+15"], "converted to a number"),
+        (['"123,456,789"'], "converted to a number"),
+        (["04-ene-27"], "converted to a date"),
+        (["123456789012", "1234567890"], "10 to 12 digits and no leading zero"),
+        (["123 456 789 012", "1 234 567 890"], "10 to 12 digits and no leading zero"),
+        (["1234567890123450", "9234567890123450", CODE], "only zeros after digit 15"),
     ],
 )
-def test_code_that_a_spreadsheet_may_have_altered_is_refused(
-    import_codes, code, digit_count, expected_cause
-):
+def test_codes_that_a_spreadsheet_altered_are_refused(server, import_codes, codes, expected_cause):
     with pytest.raises(ImportFileError, match=expected_cause):
-        import_codes(f"pixelandia,100,{code}", digit_count=digit_count)
+        import_codes(*(f"pixelandia,100,{code}" for code in codes))
+
+    assert load_codes(server) == []
 
 
 @pytest.mark.parametrize(
-    ("code", "digit_count"),
-    [("001234567890", 12), ("1234567890123456", 16), ("0012-3456-7890", None), ("12E45A", None)],
+    "codes",
+    [
+        ["123456789012", "923456789010"],
+        ["001234567890", "1234567890"],
+        ["1234567890123450", "1234567890123456"],
+        ["0234567890123450"],
+        ["1234 5678 9012 3450"],
+        ["0012-3456-7890", "12E45A"],
+    ],
 )
-def test_intact_code_keeps_every_character(server, import_codes, code, digit_count):
-    import_codes(f"pixelandia,100,{code}", digit_count=digit_count)
+def test_intact_codes_keep_every_character(server, import_codes, codes):
+    import_codes(*(f"pixelandia,100,{code}" for code in codes))
 
-    assert load_codes(server) == [code]
+    assert set(load_codes(server)) == set(codes)
 
 
-@pytest.mark.parametrize("number", [12345678901234, 1234567890123450, 1.23456789012345e15])
+def test_brands_may_have_codes_of_different_lengths(server, import_codes):
+    create_brand(server, "ruedo", name="Ruedo")
+
+    assert import_codes("pixelandia,100,123456789012", "ruedo,100,1234567890").created_count == 2
+
+
+def test_intact_brand_does_not_excuse_an_altered_one(server, import_codes):
+    create_brand(server, "ruedo", name="Ruedo")
+
+    with pytest.raises(ImportFileError, match="codes of brand ruedo"):
+        import_codes("pixelandia,100,001234567890", "ruedo,100,1234567890123450")
+
+
+@pytest.mark.parametrize("number", [1234567890123450, 1.23456789012345e15])
 def test_numeric_xlsx_cell_that_lost_digits_is_refused(database, file_path, number):
     workbook = openpyxl.Workbook()
     for row in (HEADER.split(","), ["pixelandia", 100, number]):
         workbook.active.append(row)
     workbook.save(file_path)
 
-    with pytest.raises(ImportFileError, match="row 2, column code"):
-        import_file(database, build_gift_code_importer(database, CodeFormat(16)), file_path)
+    with pytest.raises(ImportFileError, match="supplier's original file"):
+        import_file(database, build_gift_code_importer(database), file_path)
 
 
 def test_staging_files_hold_no_code(import_codes, tmp_path, monkeypatch):

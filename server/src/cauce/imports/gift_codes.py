@@ -1,7 +1,6 @@
 """Gift codes. A code is encrypted as soon as its row is read, and no message quotes a cell."""
 
 import re
-from dataclasses import dataclass
 
 from sqlalchemy import select
 
@@ -11,7 +10,7 @@ from cauce.gift_cards.models import gift_card_brands, gift_codes
 from cauce.imports.amounts import format_pesos, parse_amount_cents
 from cauce.imports.columns import Column
 from cauce.imports.dates import is_spreadsheet_date
-from cauce.imports.errors import ColumnError
+from cauce.imports.errors import ColumnError, ImportFileError
 from cauce.imports.importer import Importer, Record
 from cauce.imports.reader import Values
 from cauce.text import fold_text
@@ -21,44 +20,57 @@ MAX_CODE_LENGTH = 64
 SPREADSHEET_DIGIT_COUNT = 15
 CODE_PATTERN = re.compile(r"[A-Za-z0-9]+([ -][A-Za-z0-9]+)*")
 FORMATTED_NUMBER_PATTERN = re.compile(r"[\d.,]+E[+-]\d+|\d+([.,]\d+)+", re.IGNORECASE)
+# With or without spaces as thousands separators.
+INTEGER_PATTERN = re.compile(r"\d+|\d{1,3}( \d{3})+")
 ORIGINAL_FILE_HINT = "import the supplier's original file without saving it in a spreadsheet"
 
 
-@dataclass(frozen=True)
-class CodeFormat:
-    """The operator's statement about all-digit codes, which a spreadsheet alters with no trace."""
+def _parse_code(text: str) -> str:
+    if FORMATTED_NUMBER_PATTERN.fullmatch(text):
+        raise ValueError(f"was converted to a number and has lost digits; {ORIGINAL_FILE_HINT}")
+    if not (CODE_PATTERN.fullmatch(text) and MIN_CODE_LENGTH <= len(text) <= MAX_CODE_LENGTH):
+        raise ValueError(
+            f"is not {MIN_CODE_LENGTH} to {MAX_CODE_LENGTH} letters and digits, "
+            "optionally grouped by hyphens or spaces"
+        )
+    if not INTEGER_PATTERN.fullmatch(text) and is_spreadsheet_date(text):
+        raise ValueError(f"was converted to a date; {ORIGINAL_FILE_HINT}")
+    return text
 
-    digit_count: int | None = None
-    allows_trailing_zeros: bool = False
 
-    def parse_code(self, text: str) -> str:
-        if FORMATTED_NUMBER_PATTERN.fullmatch(text):
-            raise ValueError(f"was converted to a number and has lost digits; {ORIGINAL_FILE_HINT}")
-        if not (CODE_PATTERN.fullmatch(text) and MIN_CODE_LENGTH <= len(text) <= MAX_CODE_LENGTH):
-            raise ValueError(
-                f"is not {MIN_CODE_LENGTH} to {MAX_CODE_LENGTH} letters and digits, "
-                "optionally grouped by hyphens or spaces"
-            )
-        if (digits := text.replace(" ", "")).isdigit():
-            self._check_digits(digits)
-        elif is_spreadsheet_date(text):
-            raise ValueError(f"was converted to a date; {ORIGINAL_FILE_HINT}")
-        return text
+class _NumericCodeCheck:
+    """Detects all-digit codes that a spreadsheet converted to numbers, which no one row shows.
 
-    def _check_digits(self, digits: str) -> None:
-        if self.digit_count is None:
-            raise ValueError(
-                "has only digits, so a spreadsheet may have dropped its leading zeros; "
-                "pass --digit-count with the length that the supplier states"
-            )
-        if len(digits) != self.digit_count:
-            raise ValueError(
-                f"has {len(digits)} digits instead of {self.digit_count}; {ORIGINAL_FILE_HINT}"
-            )
-        if set(digits[SPREADSHEET_DIGIT_COUNT:]) == {"0"} and not self.allows_trailing_zeros:
-            raise ValueError(
-                f"has only zeros after digit {SPREADSHEET_DIGIT_COUNT}, as a spreadsheet leaves "
-                "it; if this is the supplier's original file, pass --allow-trailing-zeros"
+    The conversion removes leading zeros and zeroes every digit after the 15th, in a whole column.
+    One code that kept either therefore proves its brand's codes intact.
+    """
+
+    def __init__(self) -> None:
+        self._lengths_by_brand_id: dict[str, set[int]] = {}
+        self._intact_brand_ids: set[str] = set()
+
+    def add_code(self, brand_id: str, code: str) -> None:
+        if INTEGER_PATTERN.fullmatch(code):
+            digits = code.replace(" ", "")
+            self._lengths_by_brand_id.setdefault(brand_id, set()).add(len(digits))
+            if digits.startswith("0") or digits[SPREADSHEET_DIGIT_COUNT:].strip("0"):
+                self._intact_brand_ids.add(brand_id)
+
+    def require_intact_codes(self) -> None:
+        for brand_id, lengths in self._lengths_by_brand_id.items():
+            if brand_id in self._intact_brand_ids:
+                continue
+            if max(lengths) > SPREADSHEET_DIGIT_COUNT:
+                cause = f"have only zeros after digit {SPREADSHEET_DIGIT_COUNT}"
+                remedy = "add more of the brand's codes to it, even stocked ones"
+            elif len(lengths) > 1:
+                cause = f"have {min(lengths)} to {max(lengths)} digits and no leading zero"
+                remedy = "import each length from a file of its own"
+            else:
+                continue
+            raise ImportFileError(
+                f"the all-digit codes of brand {brand_id} {cause}, as a spreadsheet leaves them, "
+                f"so nothing was written; {ORIGINAL_FILE_HINT}. If this is that file, {remedy}"
             )
 
 
@@ -70,7 +82,7 @@ def _refuse_reassignment(stored: Record, record: Record) -> bool:
     )
 
 
-def build_gift_code_importer(database: Database, code_format: CodeFormat) -> Importer:
+def build_gift_code_importer(database: Database) -> Importer:
     with database.begin_read() as transaction:
         brands = transaction.execute(select(gift_card_brands)).all()
         keyring = transaction.keyring
@@ -79,6 +91,7 @@ def build_gift_code_importer(database: Database, code_format: CodeFormat) -> Imp
     for brand in brands:
         for name in (brand.id, brand.name):
             ids_by_name.setdefault(fold_text(name), set()).add(brand.id)
+    numeric_code_check = _NumericCodeCheck()
 
     def parse_brand_id(text: str) -> str:
         if text in denominations_by_brand_id:
@@ -98,6 +111,7 @@ def build_gift_code_importer(database: Database, code_format: CodeFormat) -> Imp
                 f"brand {values['brand']} offers only "
                 f"{', '.join(map(format_pesos, offered_cents))}",
             )
+        numeric_code_check.add_code(values["brand"], values["code"])
         return {
             "brand_id": values["brand"],
             "denomination_cents": values["denomination"],
@@ -117,7 +131,7 @@ def build_gift_code_importer(database: Database, code_format: CodeFormat) -> Imp
             ),
             Column(
                 "code",
-                code_format.parse_code,
+                _parse_code,
                 ["código", "código de canje", "redemption_code"],
                 is_secret=True,
             ),
@@ -126,5 +140,6 @@ def build_gift_code_importer(database: Database, code_format: CodeFormat) -> Imp
         key_fields=["code_hash"],
         compared_fields={"brand_id": "brand", "denomination_cents": "denomination"},
         should_update=_refuse_reassignment,
+        check_file=numeric_code_check.require_intact_codes,
         amount_field="denomination_cents",
     )

@@ -55,6 +55,8 @@ def import_file(
         changes = planner.plan_changes(track_progress("Checking", records, summary.row_count))
         batches = stack.enter_context(spool_items(split_batches(changes, WRITE_BATCH_SIZE)))
         planner.errors.raise_if_any()
+        if importer.check_file:
+            importer.check_file()
         if summary.row_count == 0:
             raise ImportFileError(
                 f"the file has no rows below the header in row {header.row_number}"
