@@ -76,6 +76,17 @@ test("keeps scanning past a link and another biller's barcode", async ({
   await expectText(phone, '012 345 678 901');
 });
 
+test('does not take an unrelated barcode for a reference of its length', async ({
+  phone,
+}) => {
+  await openReferenceForm(phone);
+  await phone.pressButton('Escanear mi recibo');
+
+  await showBarcode(phone, '750123456789');
+
+  await expectText(phone, 'Ese código no es de un recibo de CFE');
+});
+
 test('finds a biller by its category, ignoring accents', async ({ phone }) => {
   await phone.pressButton('Servicios');
 
