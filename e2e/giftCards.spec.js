@@ -71,7 +71,7 @@ test('sells one card when the response is lost', async ({
   await expectBalance(phone, '$200.00');
 });
 
-test('filters the catalogue by category and by name', async ({
+test('filters the catalogue by category, and searches every category', async ({
   page,
   phone,
 }) => {
@@ -80,9 +80,9 @@ test('filters the catalogue by category and by name', async ({
 
   await page.getByRole('radio', { name: 'Viajes' }).click();
   await expect(brands).toHaveText([/Ruedo Go/, /Vámonos/]);
-  await phone.getField('Buscar marca').fill('vamo');
+  await phone.getField('Buscar marca').fill('pixel');
 
-  await expect(brands).toHaveText([/Vámonos/]);
+  await expect(brands).toHaveText([/Pixelandia/]);
 });
 
 test('does not offer a sold-out denomination', async ({ page, phone }) => {

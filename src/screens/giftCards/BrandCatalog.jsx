@@ -1,32 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
-import CategoryChips from '../../components/CategoryChips';
-import EmptyState from '../../components/EmptyState';
+import CatalogFilter from '../../components/CatalogFilter';
 import SearchField from '../../components/SearchField';
-import { matchesSearch } from '../../utils/search';
 import { CATEGORIES } from './brandArtwork';
 import BrandGrid from './BrandGrid';
+
+const renderBrands = brands => <BrandGrid brands={brands} />;
 
 const BrandCatalog = ({ brands }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [category, setCategory] = useState(null);
-  const getCategoryLabel = name => t(`giftCards.category.${name}`);
-  const matchingBrands = brands.filter(
-    brand =>
-      (!category || brand.category === category) &&
-      matchesSearch(
-        `${brand.name} ${getCategoryLabel(brand.category)}`,
-        searchText,
-      ),
-  );
-
-  const handleClear = () => {
-    setSearchText('');
-    setCategory(null);
-  };
 
   return (
     <>
@@ -35,30 +19,19 @@ const BrandCatalog = ({ brands }) => {
         onChange={setSearchText}
         value={searchText}
       />
-      <CategoryChips
-        categories={CATEGORIES.filter(name =>
-          brands.some(brand => brand.category === name),
-        )}
-        getLabel={getCategoryLabel}
-        onChange={setCategory}
-        value={category}
+      <CatalogFilter
+        categories={CATEGORIES}
+        emptyState={{
+          title: t('giftCards.noMatchTitle'),
+          message: t('giftCards.noMatchMessage'),
+          actionLabel: t('giftCards.showAll'),
+        }}
+        getCategoryLabel={category => t(`giftCards.category.${category}`)}
+        items={brands}
+        onClearQuery={() => setSearchText('')}
+        query={searchText.trim()}
+        renderItems={renderBrands}
       />
-      {matchingBrands.length > 0 ? (
-        <BrandGrid brands={matchingBrands} />
-      ) : (
-        <EmptyState
-          action={
-            <Button
-              label={t('giftCards.showAll')}
-              onPress={handleClear}
-              variant="outline"
-            />
-          }
-          icon="search"
-          message={t('giftCards.noMatchMessage')}
-          title={t('giftCards.noMatchTitle')}
-        />
-      )}
     </>
   );
 };

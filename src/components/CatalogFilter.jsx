@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { matchesSearch } from '../utils/search';
+import Button from './Button';
+import CategoryChips from './CategoryChips';
+import EmptyState from './EmptyState';
+
+/**
+ * Renders the `items`, each with a `name` and a `category`, of the chosen
+ * category. A `query` searches every category, so it hides the chips.
+ */
+const CatalogFilter = ({
+  items,
+  categories,
+  getCategoryLabel,
+  query,
+  onClearQuery,
+  renderItems,
+  emptyState: { actionLabel, message, title },
+}) => {
+  const [chosenCategory, setChosenCategory] = useState(null);
+  const matchingItems = items.filter(({ name, category }) =>
+    query
+      ? matchesSearch(`${name} ${getCategoryLabel(category)}`, query)
+      : !chosenCategory || category === chosenCategory,
+  );
+
+  const handleShowAll = () => {
+    setChosenCategory(null);
+    onClearQuery();
+  };
+
+  return (
+    <>
+      {!query && (
+        <CategoryChips
+          categories={categories.filter(category =>
+            items.some(item => item.category === category),
+          )}
+          getLabel={getCategoryLabel}
+          onChange={setChosenCategory}
+          value={chosenCategory}
+        />
+      )}
+      {matchingItems.length > 0 ? (
+        renderItems(matchingItems)
+      ) : (
+        <EmptyState
+          action={
+            <Button
+              label={actionLabel}
+              onPress={handleShowAll}
+              variant="outline"
+            />
+          }
+          icon="search"
+          message={message}
+          role="status"
+          title={title}
+        />
+      )}
+    </>
+  );
+};
+
+export default CatalogFilter;
