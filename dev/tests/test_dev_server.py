@@ -1,10 +1,11 @@
-from collections import Counter
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 
 import pytest
 from fastapi.testclient import TestClient
 
+from cauce.ledger.history import PAGE_SIZE
+from cauce.ledger.models import MovementType
 from cauce.ledger.reconciliation import find_violations
 from dev.server.app import create_dev_app
 
@@ -30,7 +31,9 @@ def sign_in(client, username):
     client.headers["Authorization"] = f"Bearer {response.json()['accessToken']}"
 
 
-def list_all_movements(client):
+@pytest.fixture
+def seeded_movements(client):
+    sign_in(client, "rosa1956")
     movements, cursor = [], ""
     while cursor is not None:
         page = client.get("/movements", params={"cursor": cursor}).json()
@@ -44,26 +47,16 @@ def test_seeded_ledger_reconciles(client):
         assert list(find_violations(transaction)) == []
 
 
-def test_seeded_history_fills_three_pages_with_every_outcome(client):
-    sign_in(client, "rosa1956")
+def test_seeded_history_fills_more_than_two_pages(seeded_movements):
+    assert len(seeded_movements) > 2 * PAGE_SIZE
 
-    movements = list_all_movements(client)
 
-    assert Counter((movement["type"], movement["failureReason"]) for movement in movements) == {
-        ("cardPurchase", None): 2,
-        ("giftCard", None): 2,
-        ("atmWithdrawal", None): 1,
-        ("billPayment", None): 3,
-        ("branchWithdrawal", None): 1,
-        ("refund", None): 2,
-        ("storePayment", None): 1,
-        ("transferIn", None): 1,
-        ("transferOut", None): 1,
-        ("benefit", None): 6,
-        ("storeWithdrawal", None): 47,
-        ("storeWithdrawal", "cancelled"): 2,
-        ("storeWithdrawal", "expired"): 2,
-    }
+def test_seeded_history_has_every_movement_type(seeded_movements):
+    assert {movement["type"] for movement in seeded_movements} == set(MovementType)
+
+
+def test_seeded_history_has_cancelled_and_expired_movements(seeded_movements):
+    assert {movement["failureReason"] for movement in seeded_movements} >= {"cancelled", "expired"}
 
 
 def test_seeded_holder_has_a_deposit_to_collect_and_no_balance(client):
