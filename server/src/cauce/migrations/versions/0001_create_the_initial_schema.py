@@ -20,6 +20,20 @@ def upgrade() -> None:
     )
 
     op.create_table(
+        "audit_events",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("started_at", sa.DateTime(), nullable=False),
+        sa.Column("operator", sa.Text(), nullable=False),
+        sa.Column("command", sa.Text(), nullable=False),
+        sa.Column("arguments", sa.JSON(), nullable=False),
+        sa.Column("exit_status", sa.Integer(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(
+        op.f("ix_audit_events_started_at"), "audit_events", ["started_at"], unique=False
+    )
+
+    op.create_table(
         "billers",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -81,10 +95,13 @@ def upgrade() -> None:
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("type", sa.String(length=32), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("api_key_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("api_key_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("previous_key_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("previous_key_expires_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_partners")),
         sa.UniqueConstraint("api_key_hash", name=op.f("uq_partners_api_key_hash")),
+        sa.UniqueConstraint("previous_key_hash", name=op.f("uq_partners_previous_key_hash")),
         sa.UniqueConstraint("type", "name", name=op.f("uq_partners_type_name")),
     )
 
@@ -609,6 +626,14 @@ def upgrade() -> None:
             ["movement_id"], ["movements.id"], name=op.f("fk_ledger_entries_movement_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_created_at"),
+        "ledger_entries",
+        ["created_at"],
+        unique=False,
+        sqlite_where=sa.text("external_account IS NOT NULL"),
+        postgresql_where=sa.text("external_account IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_ledger_entries_movement_id"), "ledger_entries", ["movement_id"], unique=False
