@@ -545,10 +545,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_dispute_cases_user_id_status"),
-        "dispute_cases",
-        ["user_id", "status"],
-        unique=False,
+        op.f("ix_dispute_cases_user_id_id"), "dispute_cases", ["user_id", "id"], unique=False
     )
 
     op.create_table(
