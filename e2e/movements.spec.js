@@ -1,7 +1,8 @@
 import { expectHeading, openTab } from './flows';
 import { expect, test } from './support';
 
-const getRows = page => page.getByRole('button', { name: /\$[\d,]+\.\d\d/ });
+const getRows = page =>
+  page.getByRole('button', { name: / · .*\$[\d,]+\.\d\d/ });
 
 test.beforeEach(async ({ phone, simulator }) => {
   await phone.openSignedIn(await simulator.createHolder({ hasHistory: true }));

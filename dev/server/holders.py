@@ -15,6 +15,7 @@ from dev.server.cases import create_case_history
 from dev.server.cash_history import create_cash_history
 from dev.server.inbox import sort_inbox
 from dev.server.institution import import_deposits
+from dev.server.long_history import create_long_history
 from dev.server.schemas import NewDeposit, NewHolder
 
 
@@ -49,6 +50,7 @@ def create_sample_holder(database: Database, today: date, holder: NewHolder) -> 
             sort_inbox(transaction, user_id)
         if holder.balance_cents:
             history.collect_available_deposits(transaction, user_id)
+        create_long_history(transaction, user_id, holder.payment_count)
 
 
 def _register_holder(transaction: Transaction, holder: NewHolder, password_hash: str) -> str:

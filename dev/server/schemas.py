@@ -42,6 +42,8 @@ class NewHolder(ApiModel):
     curp: Curp
     login: Login
     balance_cents: Annotated[int, Field(ge=0)] = 0
+    # Past payments of one peso each, taken from balance_cents.
+    payment_count: Annotated[int, Field(ge=0, le=10_000)] = 0
     has_history: bool = False
 
 

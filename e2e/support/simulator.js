@@ -60,7 +60,8 @@ export const createSimulator = apiUrl => {
   /**
    * Registers a holder. Options: those of createRosterEntry, `username`,
    * `password`, `pin` (null for none), `hasHistory` (six months of movements,
-   * which leave a balance) and `balanceCents` (collected as one benefit).
+   * which leave a balance), `balanceCents` (collected as one benefit) and
+   * `paymentCount` (past payments of one peso).
    */
   const createHolder = async ({
     username = `elena${1000 + personCount}`,
@@ -68,6 +69,7 @@ export const createSimulator = apiUrl => {
     pin = '482915',
     balanceCents = 0,
     hasHistory = false,
+    paymentCount = 0,
     deposits = [],
     ...rosterOptions
   } = {}) => {
@@ -78,6 +80,7 @@ export const createSimulator = apiUrl => {
       login,
       balanceCents,
       hasHistory,
+      paymentCount,
     });
     return addDeposits({ ...entry, ...login }, deposits);
   };

@@ -1,5 +1,6 @@
 import { tokenReceived } from '../store/offlineCacheSlice';
 import { api, createMoneyCall, createSuccessHandler, MONEY_TAGS } from './api';
+import { movementsApi } from './movementsApi';
 
 // The code is cached at once: the signal may be gone by the next request.
 export const cacheToken = createSuccessHandler((token, { dispatch }) => {
@@ -7,6 +8,21 @@ export const cacheToken = createSuccessHandler((token, { dispatch }) => {
   if (token.channel !== 'atm') {
     dispatch(tokenReceived(token));
   }
+});
+
+// For the same reason, the receipt of a cancellation does not await a refetch.
+const cacheCancellation = createSuccessHandler((token, { dispatch }) => {
+  dispatch(
+    movementsApi.util.updateQueryData(
+      'getMovement',
+      token.movementId,
+      movement => {
+        movement.status = 'failed';
+        movement.failureReason = token.status;
+      },
+    ),
+  );
+  dispatch(tokenReceived(token));
 });
 
 export const withdrawalsApi = api.injectEndpoints({
@@ -25,6 +41,7 @@ export const withdrawalsApi = api.injectEndpoints({
         url: `/withdrawals/${tokenId}/cancel`,
       }),
       invalidatesTags: MONEY_TAGS,
+      onQueryStarted: cacheCancellation,
     }),
   }),
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { sendMoneyRequest } from '../store/moneyRequests';
@@ -8,8 +9,9 @@ import {
 } from '../store/moneyRequestSlice';
 
 /**
- * Sends a money call exactly once. A refusal is returned in `error`; every
- * other outcome, unknown ones included, is shown by useMoneyRequestOutcome.
+ * Sends a money call exactly once. A refusal is returned in `error`;
+ * useMoneyRequestOutcome shows every other outcome, unknown ones included, and
+ * a refusal that arrives after the holder has left the screen.
  *
  * @param endpoint An RTK Query mutation whose query uses createMoneyCall.
  */
@@ -21,9 +23,21 @@ export const useMoneyRequest = endpoint => {
     state => selectMoneyRequest(state)?.phase === 'sending',
   );
 
+  const isFocusedRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      return () => {
+        isFocusedRef.current = false;
+      };
+    }, []),
+  );
+
   const sendRequest = async body => {
     setError(undefined);
-    const result = await dispatch(sendMoneyRequest(endpoint, body));
+    const result = await dispatch(
+      sendMoneyRequest(endpoint, body, () => isFocusedRef.current),
+    );
     setError(result.error);
     return result;
   };

@@ -80,6 +80,17 @@ it('shows the reason for a refusal', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows a refusal that arrives after the holder has left the form', async () => {
+  const response = createDeferred();
+  await confirmWithResponse(() => response.promise);
+  await pressAndroidBack();
+
+  response.resolve(REFUSALS.alreadyCollected);
+  await advanceSeconds(1);
+
+  expect(screen.getByText(/Este apoyo ya se cobró/)).toBeOnTheScreen();
+});
+
 it('goes from the receipt back to Home, not to the confirmation', async () => {
   await pressButton(CONFIRM_LABEL);
 

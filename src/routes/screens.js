@@ -1,3 +1,4 @@
+import BenefitsScreen from '../screens/benefits/BenefitsScreen';
 import CaseScreen from '../screens/cases/CaseScreen';
 import CasesScreen from '../screens/cases/CasesScreen';
 import ReportProblemScreen from '../screens/cases/ReportProblemScreen';
@@ -6,6 +7,7 @@ import DeleteAccountScreen from '../screens/deletion/DeleteAccountScreen';
 import DeletionRequestedScreen from '../screens/deletion/DeletionRequestedScreen';
 import FailedRequestScreen from '../screens/moneyRequest/FailedRequestScreen';
 import PendingRequestScreen from '../screens/moneyRequest/PendingRequestScreen';
+import MonthScreen from '../screens/month/MonthScreen';
 import PinOfferScreen from '../screens/pin/PinOfferScreen';
 import SetPinScreen from '../screens/pin/SetPinScreen';
 import UnlockScreen from '../screens/pin/UnlockScreen';
@@ -42,6 +44,8 @@ export const SCREENS_BY_SESSION_STATUS = {
   unlocked: {
     Tabs: MainTabs,
     Collect: CollectScreen,
+    Benefits: BenefitsScreen,
+    Month: MonthScreen,
     ...BILL_SCREENS,
     ...TRANSFER_SCREENS,
     ...CARD_SCREENS,

@@ -23,6 +23,10 @@ const getOutcome = response =>
     ? { movementId: response.movementId }
     : { movementId: response.id, movement: response };
 
+// If this write fails, the next start shows the request's outcome again.
+const eraseRequest = (storage, storageKey) =>
+  storage.cache.write(storageKey, null).catch(() => {});
+
 export const readUnresolvedRequest = (storage, userId) =>
   storage.cache.read(getStorageKey(userId));
 
@@ -30,21 +34,21 @@ export const readUnresolvedRequest = (storage, userId) =>
 export const finishMoneyRequest =
   () =>
   (dispatch, getState, { storage }) => {
-    const storageKey = getStorageKey(selectUser(getState()).id);
     dispatch(moneyRequestFinished());
     dispatch(api.util.invalidateTags(MONEY_TAGS));
-    // If this write fails, the next start shows the same outcome again.
-    storage.cache.write(storageKey, null).catch(() => {});
+    eraseRequest(storage, getStorageKey(selectUser(getState()).id));
   };
 
 /**
  * Sends a money call under a new idempotency key, which is stored first.
  *
+ * @param {() => boolean} canShowRefusal Whether the caller is still on screen.
+ *   If not, a refusal becomes the request's outcome.
  * @returns {Promise<{data?: object, error?: object}>} `data` if accepted,
  *   `error` if refused, and neither if ignored or the outcome is unknown.
  */
 export const sendMoneyRequest =
-  (endpoint, body) =>
+  (endpoint, body, canShowRefusal) =>
   async (dispatch, getState, { adapters, storage }) => {
     if (selectMoneyRequest(getState())) {
       return {};
@@ -63,8 +67,12 @@ export const sendMoneyRequest =
     const { data, error } = await dispatch(
       endpoint.initiate({ ...body, idempotencyKey }, { track: false }),
     );
-    // After a sign-out the stored key is resolved at this holder's next sign-in.
     if (!isCurrentRequest(getState(), idempotencyKey)) {
+      // The session has ended, perhaps by this very refusal. Any other outcome
+      // is resolved from the stored key at this holder's next sign-in.
+      if (error && isRefusal(error)) {
+        eraseRequest(storage, storageKey);
+      }
       return {};
     }
     if (!error) {
@@ -74,7 +82,11 @@ export const sendMoneyRequest =
       return { data };
     }
     if (isRefusal(error)) {
-      dispatch(finishMoneyRequest());
+      dispatch(
+        canShowRefusal()
+          ? finishMoneyRequest()
+          : moneyRequestResolved({ error }),
+      );
       return { error };
     }
     dispatch(moneyResponseLost());

@@ -1,4 +1,4 @@
-const foldText = text =>
+export const foldText = text =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -30,7 +30,11 @@ export const DEFAULT_RESPONSES = {
     items: [samples.benefitMovement],
     nextCursor: null,
   }),
-  'GET /movements/summary': createSuccess({ inCents: 300000, outCents: 0 }),
+  'GET /movements/summary': createSuccess({
+    inCents: 300000,
+    outCents: 0,
+    centsByType: { benefit: 300000 },
+  }),
   'GET /movements/{movement_id}': createSuccess(samples.benefitMovement),
   'POST /deposits/{deposit_id}/collect': createSuccess(samples.benefitMovement),
   'POST /withdrawals': createSuccess(samples.token),
@@ -51,4 +55,5 @@ export const REFUSALS = {
     availableCents: 10000,
   }),
   internalError: createRefusal(500, 'internal_error'),
+  serverBusy: createRefusal(503, 'server_busy'),
 };

@@ -110,7 +110,11 @@ def test_summary_counts_only_completed_movements(holder, chain):
     holder.cancel_token(get_result(holder.withdraw(chain, 700))["id"])
     holder.withdraw(chain, 30)
 
-    assert get_result(holder.get("/movements/summary")) == {"inCents": 300_000, "outCents": 50_000}
+    assert get_result(holder.get("/movements/summary")) == {
+        "inCents": 300_000,
+        "outCents": 50_000,
+        "centsByType": {"benefit": 300_000, "storeWithdrawal": 50_000},
+    }
 
 
 def test_movement_of_another_holder_is_not_found(server, holder):

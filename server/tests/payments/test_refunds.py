@@ -40,6 +40,14 @@ def test_refunds_never_exceed_the_payment(till, payment_id, first_cents, second_
     assert get_refusal(till.refund(payment_id, second_cents)) == EXCESSIVE
 
 
+def test_misspelled_amount_does_not_refund_everything(till, payment_id):
+    path = f"/partner/payments/{payment_id}/refunds"
+
+    response = till.client.post(path, {"amount": 4_000}, generate_key())
+
+    assert get_refusal(response) == (422, "invalid_request")
+
+
 def test_concurrent_refunds_stop_at_the_payment(till, payment_id):
     responses = call_concurrently([partial(till.refund, payment_id, 4_000)] * 6)
 
@@ -65,7 +73,19 @@ def test_frozen_account_receives_a_refund(holder, till, payment_id):
 def test_summary_counts_a_reversed_payment_and_its_refund(holder, till, payment_id):
     till.refund(payment_id)
 
-    assert get_result(holder.get("/movements/summary")) == {"inCents": 310_000, "outCents": 10_000}
+    assert get_result(holder.get("/movements/summary")) == {
+        "inCents": 310_000,
+        "outCents": 10_000,
+        "centsByType": {"benefit": 300_000, "refund": 10_000, "storePayment": 10_000},
+    }
+
+
+def test_summary_adds_up_to_the_balance_after_a_partial_refund(holder, till, payment_id):
+    till.refund(payment_id, 4_000)
+
+    summary = get_result(holder.get("/movements/summary"))
+
+    assert summary["inCents"] - summary["outCents"] == holder.get_balances()[0] == 294_000
 
 
 def test_another_chain_cannot_see_or_refund_the_payment(other_till, payment_id):

@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import benefits from './benefits.json';
 import cases from './cases.json';
 import bills from './bills.json';
 import cards from './cards.json';
@@ -20,6 +21,7 @@ import withdraw from './withdraw.json';
 
 export const esMX = {
   ...auth,
+  ...benefits,
   ...bills,
   ...cards,
   ...cases,

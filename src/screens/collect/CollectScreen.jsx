@@ -15,6 +15,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useAvailableCents } from '../../hooks/useAvailableCents';
 import { useMoneyRequest } from '../../hooks/useMoneyRequest';
 import { spacing } from '../../theme';
+import { getDeadlineDay } from '../../utils/deposits';
 import { formatMoney } from '../../utils/money';
 
 const FINAL_REFUSALS = ['deposit_already_collected', 'deposit_expired'];
@@ -59,11 +60,10 @@ const CollectScreen = ({ navigation, route }) => {
         <DetailRow label={t('collect.program')} value={program} />
         <DetailRow label={t('collect.period')} value={period} />
         {expiresAt && (
-          // expiresAt is the first instant after the last day.
           <DetailRow
             label={t('collect.deadline')}
             value={t('collect.deadlineValue', {
-              date: Date.parse(expiresAt) - 1,
+              date: getDeadlineDay({ expiresAt }),
             })}
           />
         )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -6,12 +7,14 @@ import AppText from '../../components/AppText';
 import BrandPanel from '../../components/BrandPanel';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import Touchable from '../../components/Touchable';
 import { useRelativeDate } from '../../hooks/useRelativeDate';
 import {
   balanceVisibilityToggled,
   selectIsBalanceHidden,
 } from '../../store/preferencesSlice';
 import { colors, spacing } from '../../theme';
+import { getPaymentDay } from '../../utils/deposits';
 import { formatMoney } from '../../utils/money';
 
 const Footnote = ({ icon, text }) => (
@@ -29,6 +32,7 @@ const BalanceCard = ({
 }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const formatAsOf = useRelativeDate('dates.asOf');
   const isHidden = useSelector(selectIsBalanceHidden);
   const [pesos, centavos] = formatMoney(balance.availableCents).split('.');
@@ -55,10 +59,16 @@ const BalanceCard = ({
         />
       )}
       {nextDeposit && (
-        <Footnote
-          icon="calendar"
-          text={t('home.nextDeposit', { date: nextDeposit.availableAt })}
-        />
+        <Touchable
+          onPress={() => navigation.navigate('Benefits')}
+          style={[styles.footnote, styles.link]}
+        >
+          <Footnote
+            icon="calendar"
+            text={t('home.nextDeposit', { date: getPaymentDay(nextDeposit) })}
+          />
+          <Icon color={colors.textOnDark} name="chevron-right" size={15} />
+        </Touchable>
       )}
       <IconButton
         color={colors.textOnDark}
@@ -82,6 +92,13 @@ const styles = StyleSheet.create({
   },
   label: { marginRight: spacing.xxl },
   toggle: { position: 'absolute', right: spacing.sm, top: spacing.xs },
-  footnote: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  footnote: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: 6,
+  },
+  // A full-size target that takes only its text's height in the layout.
+  link: { marginVertical: -15, paddingVertical: 15 },
   text: { flexShrink: 1 },
 });

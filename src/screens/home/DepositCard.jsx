@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import { colors, sizes } from '../../theme';
+import { colors } from '../../theme';
 import { formatMoney } from '../../utils/money';
+import CollectButton from '../collect/CollectButton';
 
-const DepositCard = ({ deposit, isAmountHidden, isDisabled }) => {
+const DepositCard = ({ deposit, isAmountHidden }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { program, period, amountCents } = deposit;
 
   return (
@@ -30,16 +28,7 @@ const DepositCard = ({ deposit, isAmountHidden, isDisabled }) => {
         }
         title={t('home.depositTitle')}
         tone="success"
-        trailing={
-          <Button
-            aria-label={t('home.collectLabel', { program, period })}
-            isDisabled={isDisabled}
-            label={t('home.collect')}
-            onPress={() => navigation.navigate('Collect', { deposit })}
-            style={styles.button}
-            variant="success"
-          />
-        }
+        trailing={<CollectButton deposit={deposit} />}
       />
     </ListGroup>
   );
@@ -49,5 +38,4 @@ export default DepositCard;
 
 const styles = StyleSheet.create({
   card: { borderColor: colors.successBorder, borderWidth: 1.5 },
-  button: { minHeight: sizes.touchTarget },
 });

@@ -83,7 +83,6 @@ const HomeScreen = () => {
         <DepositCard
           deposit={deposit}
           isAmountHidden={isAmountHidden}
-          isDisabled={!canMoveMoney}
           key={deposit.id}
         />
       ))}

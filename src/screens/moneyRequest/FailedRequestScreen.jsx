@@ -7,7 +7,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
-/** The refusal or cancellation of a request whose response was lost. */
+/** A refusal or a cancellation that arrived when its form was no longer open. */
 const FailedRequestScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const message = useErrorMessage(route.params.error);

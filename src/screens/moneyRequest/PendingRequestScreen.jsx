@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import BusyNotice from '../../components/BusyNotice';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -37,6 +38,7 @@ const PendingRequestScreen = ({ navigation }) => {
         tone="pending"
       />
       <OfflineNotice message={t('moneyRequest.pendingOffline')} />
+      <BusyNotice />
       <Notice
         icon="shield"
         message={t('moneyRequest.pendingAssurance')}

@@ -10,6 +10,7 @@ import { LANGUAGE_NAMES } from './LanguageSheet';
 
 const ROWS = {
   PersonalData: { icon: 'user', tone: 'teal', titleKey: 'personalData.title' },
+  Benefits: { icon: 'calendar', tone: 'success', titleKey: 'benefits.title' },
   Security: { icon: 'key', tone: 'navy', titleKey: 'security.title' },
   Phones: { icon: 'smartphone', tone: 'navy', titleKey: 'phones.title' },
   Help: { icon: 'help-circle', tone: 'pending', titleKey: 'help.title' },
@@ -34,6 +35,7 @@ const ProfileMenu = ({ onLanguagePress, onSignOutPress }) => {
     <>
       <ListGroup>
         {renderRow('PersonalData')}
+        {renderRow('Benefits')}
         {renderRow('Cases')}
         <RadarVisibilityRow />
       </ListGroup>
@@ -41,13 +43,7 @@ const ProfileMenu = ({ onLanguagePress, onSignOutPress }) => {
         {renderRow('Security')}
         {renderRow('Phones')}
         {renderRow('Help')}
-        {renderRow('DeleteAccount')}
       </ListGroup>
-      <Button
-        label={t('signOut.label')}
-        onPress={onSignOutPress}
-        variant="danger"
-      />
       <ListGroup>
         <ListRow
           icon="globe"
@@ -58,7 +54,13 @@ const ProfileMenu = ({ onLanguagePress, onSignOutPress }) => {
         />
         <LegalDocumentRow documentName="terms" />
         <LegalDocumentRow documentName="privacy" />
+        {renderRow('DeleteAccount')}
       </ListGroup>
+      <Button
+        label={t('signOut.label')}
+        onPress={onSignOutPress}
+        variant="danger"
+      />
     </>
   );
 };

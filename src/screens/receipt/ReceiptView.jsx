@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createAppError } from '../../api/errors';
+import BusyNotice from '../../components/BusyNotice';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
@@ -62,7 +63,10 @@ const ReceiptView = ({ movement }) => {
         <GiftCodeLink movementId={movement.id} />
       )}
       {movement.status === 'pending' && (
-        <OfflineNotice message={t('receipt.offline')} />
+        <>
+          <OfflineNotice message={t('receipt.offline')} />
+          <BusyNotice />
+        </>
       )}
       {movement.details?.atmStage && <AtmNotice movement={movement} />}
       {/* The captured view needs an opaque background and its own native view. */}

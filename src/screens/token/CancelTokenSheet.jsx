@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCancelWithdrawalMutation } from '../../api/withdrawalsApi';
 import ConfirmSheet from '../../components/ConfirmSheet';
 
-/** After a cancellation the movement is refetched, and its receipt replaces this. */
+/** After a cancellation the movement's receipt replaces this. */
 const CancelTokenSheet = ({ token: { id, amountCents }, onClose }) => {
   const { t } = useTranslation();
   const [cancelToken, { error, isLoading, isSuccess }] =

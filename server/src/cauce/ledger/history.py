@@ -6,7 +6,14 @@ from cauce.columns import ID_TYPE, UtcDateTime
 from cauce.database import Parameters, Transaction
 from cauce.errors import DomainError, ErrorCode
 from cauce.ledger.filters import Cursor, MovementFilter, PeriodFilter, encode_cursor
-from cauce.ledger.models import CREDIT_TYPES, FailureReason, MovementStatus, holds, movements
+from cauce.ledger.models import (
+    CREDIT_TYPES,
+    FailureReason,
+    MovementStatus,
+    MovementType,
+    holds,
+    movements,
+)
 from cauce.ledger.schemas import Movement, MovementPage, MovementSummary
 
 PAGE_SIZE = 20
@@ -117,8 +124,9 @@ def summarize_movements(
         "start": period.start,
         "end": period.end,
     }
-    summary = MovementSummary(in_cents=0, out_cents=0)
+    summary = MovementSummary(in_cents=0, out_cents=0, cents_by_type={})
     for movement_type, total_cents in transaction.execute(_SUM_BY_TYPE, parameters):
+        summary.cents_by_type[MovementType(movement_type)] = total_cents
         if movement_type in CREDIT_TYPES:
             summary.in_cents += total_cents
         else:

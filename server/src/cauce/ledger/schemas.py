@@ -34,3 +34,5 @@ class MovementPage(ApiModel):
 class MovementSummary(ApiModel):
     in_cents: int
     out_cents: int
+    # Fees included. A type without movements is absent.
+    cents_by_type: dict[MovementType, int]
