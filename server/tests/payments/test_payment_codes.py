@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.support.clients import call_concurrently, get_refusal, get_result
+from tests.support.clients import call_concurrently, generate_key, get_refusal, get_result
 from tests.support.counters import issue_payment_code
 
 
@@ -26,6 +26,25 @@ def test_receipt_names_the_chain_that_redeemed_the_code(holder, other_till, toke
     other_till.redeem(token["code"])
 
     assert holder.list_movements()[0]["counterparty"] == "Mini Luna"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"), [("es", "Cualquier tienda"), ("en", "Any store")]
+)
+def test_unredeemed_code_names_its_counterparty_in_the_holders_language(holder, language, expected):
+    holder.request("PUT", "/me/language", json={"language": language})
+
+    issue_payment_code(holder, 100)
+
+    assert holder.list_movements()[0]["counterparty"] == expected
+
+
+def test_misspelled_amount_does_not_charge_the_whole_code(till, token):
+    body = {"code": token["code"], "amount": 18_750}
+
+    response = till.client.post("/partner/payments/redeem", body, generate_key())
+
+    assert get_refusal(response) == (422, "invalid_request")
 
 
 def test_purchase_above_the_code_is_refused(till, token):

@@ -77,6 +77,24 @@ def test_static_code_takes_any_number_of_payments(holder, till, clock):
     assert [payment["amountCents"] for payment in payments] == [200, 100]
 
 
+def test_chain_pages_through_every_payment_of_a_static_code(holder, till, clock):
+    qr_code = till.create_qr()
+    for amount_cents in range(1, 23):
+        clock.advance(seconds=1)
+        pay_qr(holder, qr_code, amount_cents)
+    first_page = get_result(till.get_qr(qr_code))["payments"]
+
+    response = till.client.get(f"/partner/qr-codes/{qr_code['id']}", before=first_page[-1]["id"])
+
+    assert [payment["amountCents"] for payment in get_result(response)["payments"]] == [2, 1]
+
+
+def test_misspelled_amount_does_not_create_a_static_code(till):
+    response = till.client.post("/partner/qr-codes", {"amount": 4_200})
+
+    assert get_refusal(response) == (422, "invalid_request")
+
+
 def test_concurrent_payments_of_a_dynamic_code_have_one_winner(server, qr_code):
     holders = [create_holder(server, 15_050) for _ in range(6)]
 

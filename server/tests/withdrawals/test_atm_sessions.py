@@ -26,6 +26,20 @@ def test_typed_code_may_differ_in_case_and_separators(holder, session):
     assert get_result(scan_payload(holder, typed_code))["atmSessionId"] == session["id"]
 
 
+def test_typed_code_may_omit_its_prefix(holder, session):
+    digits = session["code"].removeprefix("ATM")
+
+    assert get_result(scan_payload(holder, digits))["atmSessionId"] == session["id"]
+
+
+def test_digits_of_an_ended_session_are_left_to_other_formats(holder, atm, session):
+    atm.cancel_session(session)
+
+    response = scan_payload(holder, session["code"].removeprefix("ATM"))
+
+    assert get_refusal(response)[1] == "unsupported_scan_payload"
+
+
 def test_unknown_code_is_refused(holder):
     response = scan_payload(holder, "ATM 0000 0000 0000")
 

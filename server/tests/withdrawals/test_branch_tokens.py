@@ -33,6 +33,17 @@ def test_redemption_debits_any_centavo_amount_and_names_the_branch(holder, telle
     assert holder.list_movements()[0]["counterparty"] == "Sucursal Centro"
 
 
+@pytest.mark.parametrize(
+    ("language", "expected"), [("es", "Cualquier sucursal"), ("en", "Any branch")]
+)
+def test_unredeemed_code_names_its_counterparty_in_the_holders_language(holder, language, expected):
+    holder.request("PUT", "/me/language", json={"language": language})
+
+    issue_branch_code(holder, 100)
+
+    assert holder.list_movements()[0]["counterparty"] == expected
+
+
 def test_redemption_without_a_curp_is_invalid(teller, code):
     assert get_refusal(teller.redeem(code, None)) == (422, "invalid_request")
 

@@ -58,6 +58,12 @@ def test_amount_may_reach_the_chain_limit_but_not_pass_it(server, holder):
     assert holder.withdraw(chain, 100_000).status_code == 200
 
 
+def test_minimum_amount_is_one_centavo(holder, chain):
+    token = holder.withdraw(chain, 1).json()
+
+    assert chain.redeem(token["code"]).json()["amountCents"] == 1
+
+
 def test_reserved_money_cannot_be_withdrawn_again(holder, chain):
     holder.withdraw(chain, 299_999)
 

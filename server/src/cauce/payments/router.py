@@ -72,8 +72,11 @@ async def create_store_qr(body: StoreQrBody, partner: Partner) -> StoreQr:
 
 
 @router.get("/partner/qr-codes/{qr_id}")
-async def get_store_qr(qr_id: ResourceId, partner: Partner) -> StoreQr:
-    get_qr = partial(store_qr.get_qr, qr_id=qr_id)
+async def get_store_qr(
+    qr_id: ResourceId, partner: Partner, before: ResourceId | None = None
+) -> StoreQr:
+    """With `before`, a payment's id, `payments` has only older ones."""
+    get_qr = partial(store_qr.get_qr, qr_id=qr_id, before_id=before)
     return await run_partner_read(partner, PartnerType.STORE, get_qr)
 
 

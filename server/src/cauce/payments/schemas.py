@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from cauce.payments.models import StoreQrStatus
 from cauce.schemas import AmountCents, ApiModel, DebitBody, ResourceId
@@ -25,14 +25,20 @@ class StoreScan(ApiModel):
     amount_cents: int | None = Field(description="Null if the holder chooses the amount.")
 
 
-class PaymentRedemptionBody(ApiModel):
+class OptionalAmountBody(ApiModel):
+    """Refuses unknown fields: a misspelled `amountCents` must not select the default."""
+
+    model_config = ConfigDict(extra="forbid")
+
+
+class PaymentRedemptionBody(OptionalAmountBody):
     code: TokenCode
     amount_cents: AmountCents | None = Field(
         default=None, description="By default, the code's amount."
     )
 
 
-class RefundBody(ApiModel):
+class RefundBody(OptionalAmountBody):
     amount_cents: AmountCents | None = Field(
         default=None, description="By default, all that remains."
     )
@@ -46,7 +52,7 @@ class StorePayment(ApiModel):
     created_at: datetime
 
 
-class StoreQrBody(ApiModel):
+class StoreQrBody(OptionalAmountBody):
     amount_cents: AmountCents | None = Field(default=None, description="Absent for a static code.")
     location: Location | None = None
 
@@ -57,4 +63,4 @@ class StoreQr(ApiModel):
     amount_cents: int | None
     expires_at: datetime | None
     status: StoreQrStatus
-    payments: list[StorePayment] = Field(description="The latest 20, newest first.")
+    payments: list[StorePayment] = Field(description="At most 20, newest first.")

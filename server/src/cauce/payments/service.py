@@ -1,5 +1,6 @@
 """Store payments: the holder's payment code, and the chain's records and refunds."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import Row, bindparam, insert, select
@@ -14,12 +15,13 @@ from cauce.ledger.refunds import refund_movement
 from cauce.partners.service import AuthenticatedPartner
 from cauce.payments.models import store_payments
 from cauce.payments.schemas import StorePayment
+from cauce.schemas import Language
 from cauce.withdrawals.models import WithdrawalChannel
 from cauce.withdrawals.redemption import capture_open_token, lock_issued_token
-from cauce.withdrawals.service import STORE_TOKEN_LIFETIME, TokenTerms, issue_token
+from cauce.withdrawals.service import STORE_TOKEN_LIFETIME, TokenTerms, issue_token, translate_name
 
 # The counterparty until a redemption names the chain.
-ANY_CHAIN_NAME = "Tienda"
+ANY_CHAIN_NAMES: Mapping[Language, str] = {"es": "Cualquier tienda", "en": "Any store"}
 LISTED_PAYMENT_COUNT = 20
 PAYMENT_CODE_TERMS = TokenTerms(WithdrawalChannel.PAYMENT, STORE_TOKEN_LIFETIME, scope="payment")
 
@@ -32,10 +34,14 @@ _SELECT_PAYMENTS_OF_QR = (
     .order_by(store_payments.c.movement_id.desc())
     .limit(LISTED_PAYMENT_COUNT)
 )
+_SELECT_OLDER_PAYMENTS_OF_QR = _SELECT_PAYMENTS_OF_QR.where(
+    store_payments.c.movement_id < bindparam("before_id")
+)
 
 
 def issue_payment_code(transaction: Transaction, account: LockedAccount, amount_cents: int) -> str:
-    movement = NewMovement(MovementType.STORE_PAYMENT, amount_cents, ANY_CHAIN_NAME)
+    counterparty = translate_name(transaction, account.id, ANY_CHAIN_NAMES)
+    movement = NewMovement(MovementType.STORE_PAYMENT, amount_cents, counterparty)
     return issue_token(transaction, account, movement, PAYMENT_CODE_TERMS)
 
 
@@ -73,8 +79,11 @@ def get_own_payment(
     return _build_payment(_get_own_row(transaction, chain, payment_id))
 
 
-def list_qr_payments(transaction: Transaction, qr_id: str) -> list[StorePayment]:
-    rows = transaction.execute(_SELECT_PAYMENTS_OF_QR, {"qr_id": qr_id})
+def list_qr_payments(
+    transaction: Transaction, qr_id: str, before_id: str | None
+) -> list[StorePayment]:
+    statement = _SELECT_OLDER_PAYMENTS_OF_QR if before_id else _SELECT_PAYMENTS_OF_QR
+    rows = transaction.execute(statement, {"qr_id": qr_id, "before_id": before_id})
     return [_build_payment(row) for row in rows]
 
 

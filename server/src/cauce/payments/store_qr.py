@@ -26,7 +26,8 @@ _INSERT_QR = insert(store_qr_codes)
 _SELECT_QR = (
     select(store_qr_codes, partners.c.name)
     .join(partners, partners.c.id == store_qr_codes.c.chain_id)
-    .where(_IS_QR)
+    # A revoked chain's printed codes stay on its counters, and must take no more payments.
+    .where(_IS_QR, partners.c.api_key_hash.is_not(None))
 )
 _LOCK_QR = _SELECT_QR.with_for_update(of=store_qr_codes, key_share=True)
 _UPDATE_OPEN_QR = update(store_qr_codes).where(
@@ -48,7 +49,9 @@ def create_qr(transaction: Transaction, chain: AuthenticatedPartner, terms: Stor
     return get_qr(transaction, chain, qr_id)
 
 
-def get_qr(transaction: Transaction, chain: AuthenticatedPartner, qr_id: str) -> StoreQr:
+def get_qr(
+    transaction: Transaction, chain: AuthenticatedPartner, qr_id: str, before_id: str | None = None
+) -> StoreQr:
     row = transaction.execute(_SELECT_QR, {"qr_id": qr_id}).first()
     if row is None or row.chain_id != chain.id:
         raise DomainError(ErrorCode.NOT_FOUND, "Chain has no QR code with this id")
@@ -58,7 +61,7 @@ def get_qr(transaction: Transaction, chain: AuthenticatedPartner, qr_id: str) ->
         amount_cents=row.amount_cents,
         expires_at=row.expires_at,
         status=_derive_status(transaction, row),
-        payments=list_qr_payments(transaction, qr_id),
+        payments=list_qr_payments(transaction, qr_id, before_id),
     )
 
 

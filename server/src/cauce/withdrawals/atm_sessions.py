@@ -26,7 +26,7 @@ UNUSED_SESSION_RETENTION = timedelta(days=1)
 LIMIT_CENTS = 900_000
 MULTIPLE_CENTS = 5_000
 CODE_DIGIT_COUNT = 12
-CODE_PATTERN = re.compile(f"ATM([0-9]{{{CODE_DIGIT_COUNT}}})")
+CODE_PATTERN = re.compile(f"(?P<prefix>ATM)?(?P<digits>[0-9]{{{CODE_DIGIT_COUNT}}})")
 
 _IS_SESSION = atm_sessions.c.id == bindparam("session_id")
 _IS_UNUSED = atm_sessions.c.movement_id.is_(None)
@@ -69,9 +69,14 @@ def resolve_atm_scan(transaction: Transaction, _user_id: str, payload: str) -> A
     match = CODE_PATTERN.fullmatch(re.sub(r"[\s-]", "", payload).upper())
     if match is None:
         return None
-    session = _require_open(
-        transaction, transaction.execute(_SELECT_BY_CODE, {"code": match[1]}).first()
-    )
+    row = transaction.execute(_SELECT_BY_CODE, {"code": match["digits"]}).first()
+    try:
+        session = _require_open(transaction, row)
+    except DomainError:
+        if match["prefix"]:
+            raise
+        # Digits that name no open session may be a bill's.
+        return None
     return AtmScan(
         type="atm",
         atm_session_id=session.id,

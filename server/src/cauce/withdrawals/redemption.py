@@ -90,13 +90,7 @@ def redeem_branch_token(
     """Debit the token of the holder with `curp`, and return the movement id."""
     # Only token_not_found commits these counts; any other refusal rolls them back.
     for subject in (code, curp):
-        attempt = BRANCH_ATTEMPT_LIMIT.count_attempt(transaction, subject)
-        if not attempt.is_allowed:
-            raise DomainError(
-                ErrorCode.RATE_LIMITED,
-                "Too many failed redemptions with this code or this curp",
-                {"retryAt": attempt.resets_at},
-            )
+        BRANCH_ATTEMPT_LIMIT.require_attempt(transaction, subject)
     account, token = lock_issued_token(transaction, partner, curp, code)
     capture_open_token(transaction, partner, account, token.id, token.amount_cents)
     for subject in (code, curp):

@@ -1,5 +1,6 @@
 """The holder's side of withdrawal tokens."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
@@ -16,6 +17,8 @@ from cauce.ledger.models import FailureReason, MovementStatus, MovementType, hol
 from cauce.ledger.postings import NewMovement
 from cauce.partners.models import merchant_chains, partners
 from cauce.partners.service import get_chain
+from cauce.schemas import Language
+from cauce.users.models import users
 from cauce.users.service import get_user
 from cauce.withdrawals.models import WithdrawalChannel, withdrawal_tokens
 from cauce.withdrawals.schemas import Token, TokenList, TokenStatus
@@ -23,7 +26,7 @@ from cauce.withdrawals.schemas import Token, TokenList, TokenStatus
 STORE_TOKEN_LIFETIME = timedelta(minutes=10)
 BRANCH_TOKEN_LIFETIME = timedelta(hours=2)
 # The counterparty until a redemption names the branch.
-ANY_BRANCH_NAME = "Sucursal"
+ANY_BRANCH_NAMES: Mapping[Language, str] = {"es": "Cualquier sucursal", "en": "Any branch"}
 CODE_PURPOSE = "withdrawal_code"
 
 _SELECT_TOKENS = select(
@@ -48,6 +51,7 @@ _SELECT_ISSUED_TOKENS = _SELECT_TOKENS.where(
     IS_HOLD_ACTIVE,
     withdrawal_tokens.c.channel != WithdrawalChannel.ATM.value,
 ).order_by(holds.c.movement_id.desc())
+_SELECT_LANGUAGE = select(users.c.language).where(users.c.id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -63,6 +67,10 @@ class TokenTerms:
 def hash_code(transaction: Transaction, scope: str, code: str) -> bytes:
     """Hash `code` with its scope, so that nobody outside the scope can even find the token."""
     return transaction.keyring.compute_hash(CODE_PURPOSE, scope, code)
+
+
+def translate_name(transaction: Transaction, user_id: str, names: Mapping[Language, str]) -> str:
+    return names[transaction.execute(_SELECT_LANGUAGE, {"user_id": user_id}).scalar_one()]
 
 
 def issue_token(
@@ -102,7 +110,8 @@ def issue_store_token(
 
 
 def issue_branch_token(transaction: Transaction, account: LockedAccount, amount_cents: int) -> str:
-    movement = NewMovement(MovementType.BRANCH_WITHDRAWAL, amount_cents, ANY_BRANCH_NAME)
+    counterparty = translate_name(transaction, account.id, ANY_BRANCH_NAMES)
+    movement = NewMovement(MovementType.BRANCH_WITHDRAWAL, amount_cents, counterparty)
     curp = get_user(transaction, account.id).curp
     terms = TokenTerms(WithdrawalChannel.BRANCH, BRANCH_TOKEN_LIFETIME, curp, digit_count=8)
     return issue_token(transaction, account, movement, terms)
