@@ -22,12 +22,16 @@ DASH_PATTERN = re.compile("[\u2010-\u2015\u2212]")
 LOST_LETTER_PATTERN = re.compile(r"\?\w")
 
 
+def replace_dashes(text: str) -> str:
+    # Word processors replace a typed hyphen with a dash.
+    return DASH_PATTERN.sub("-", text)
+
+
 def _parse_key_text(text: str) -> str:
     """Parse a part of the deposit's key, in which an accidental difference would pay twice."""
     if LOST_LETTER_PATTERN.search(text):
         raise ValueError("has '?' in place of a letter lost to an encoding; export the file again")
-    # Word processors replace a typed hyphen with a dash.
-    return DASH_PATTERN.sub("-", parse_text(text))
+    return replace_dashes(parse_text(text))
 
 
 def _parse_period(text: str) -> str:
@@ -108,7 +112,7 @@ def _build_deposit(values: Values) -> Record:
 
 
 def _should_reschedule_deposit(stored: Record, deposit: Record) -> bool:
-    """A file may change the dates of an uncollected deposit, and never its amount."""
+    """A file may change the dates of a deposit that is neither collected nor cancelled."""
     if stored["amount_cents"] != deposit["amount_cents"]:
         raise ColumnError(
             "amount",
@@ -130,5 +134,6 @@ DEPOSIT_IMPORTER = Importer(
         "expires_at": "expires_at",
     },
     should_update=_should_reschedule_deposit,
+    reset_values={"is_announced": False},
     amount_field="amount_cents",
 )

@@ -32,6 +32,8 @@ class Importer:
     compared_fields: Mapping[str, str]
     # Decides on a stored record that differs from the file's; may raise ColumnError.
     should_update: Callable[[Record, Record], bool] = allow_update
+    # Constants that an update also writes, by field.
+    reset_values: Mapping[str, Any] = field(default_factory=dict)
     # Runs when every row is valid and before any write; may raise ImportFileError.
     check_file: Callable[[], None] | None = None
     # The field, in centavos, that the summary adds up.

@@ -90,6 +90,7 @@ def _write_batch(transaction: Transaction, importer: Importer, batch: Sequence[C
         transaction.execute(insert(table), new_records)
     update_parameters = [
         {name: change.record[name] for name in importer.compared_fields}
+        | dict(importer.reset_values)
         | {f"stored_{name}": change.record[name] for name in importer.key_fields}
         for change in batch
         if not change.is_insert
