@@ -10,7 +10,6 @@ from cauce.bills.gateway import Quote
 from cauce.bills.models import bill_payments
 from cauce.bills.schemas import AmountDue, Bill, RecentPayment
 from cauce.database import Transaction
-from cauce.errors import DomainError, ErrorCode
 from cauce.ledger.models import MovementStatus, movements
 
 DUPLICATE_WINDOW = timedelta(hours=24)
@@ -44,13 +43,7 @@ def authorize_quote(
 ) -> Bill:
     """Return the bill to ask the gateway about, and count the request."""
     bill = identify_bill(transaction, biller_id, reference_text)
-    attempt = QUOTE_LIMIT.count_attempt(transaction, account_id)
-    if not attempt.is_allowed:
-        raise DomainError(
-            ErrorCode.RATE_LIMITED,
-            f"Holder exceeded {QUOTE_LIMIT.max_count} quotes per hour",
-            {"retryAt": attempt.resets_at},
-        )
+    QUOTE_LIMIT.require_attempt(transaction, account_id)
     return bill
 
 
