@@ -124,6 +124,23 @@ it('refreshes Home when a message arrives', async () => {
   expect(countRequests('GET /home')).toBe(2);
 });
 
+it('refreshes Home for a message that the inbox showed before the poll', async () => {
+  await renderSignedIn();
+  const page = { items: [TRANSFER], nextCursor: null };
+  fakes.api.setResponse(POLL, createSuccess(page));
+  fakes.api.setResponse(
+    'PUT /notifications/read-marker',
+    createSuccess({ lastSequence: 1, unreadCount: 0 }),
+  );
+  await pressButton('Avisos');
+  await advanceSeconds(1);
+  setNotifications([{ ...TRANSFER, isRead: true }]);
+
+  await advanceSeconds(3);
+
+  expect(countRequests('GET /home')).toBe(2);
+});
+
 it('does not push what preceded the sign-in', async () => {
   const inbox = { lastSequence: 1, unreadCount: 1 };
   fakes.api.setResponse('GET /home', createSuccess({ ...samples.home, inbox }));

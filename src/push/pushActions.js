@@ -1,10 +1,10 @@
-import { api, MONEY_TAGS } from '../api/api';
+import { api } from '../api/api';
 import {
   deviceRegistered,
-  selectInboxStatus,
   selectPushState,
   transferReceived,
 } from '../store/notificationsSlice';
+import { selectCachedHome } from '../store/offlineCacheSlice';
 import { selectUser } from '../store/sessionSlice';
 import { getNotificationText } from '../utils/notifications';
 
@@ -33,11 +33,12 @@ export const receiveNotification =
   (notification, t) =>
   async (dispatch, getState, { adapters: { notifications } }) => {
     const { isRead, sequence, values } = notification;
-    const isKnownToHome =
-      sequence <= selectInboxStatus(getState())?.lastSequence;
-    if (!isKnownToHome) {
-      dispatch(api.util.invalidateTags([...MONEY_TAGS, 'Notifications']));
-    }
+    const isHomeCurrent =
+      sequence <= selectCachedHome(getState())?.inbox.lastSequence;
+    const listTags = ['Movements', 'Notifications'];
+    dispatch(
+      api.util.invalidateTags(isHomeCurrent ? listTags : ['Home', ...listTags]),
+    );
     if (isRead) {
       return;
     }
