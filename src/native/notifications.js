@@ -1,14 +1,22 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AndroidVisibility,
   EventType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { colors } from '../theme';
 
 const CHANNEL_ID = 'account';
 
 const pressListeners = new Set();
+
+// On Android, Notifee parses a title and a body as HTML.
+const escapeText = text =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
 
 const handleEvent = async ({ type, detail }) => {
   if (type === EventType.PRESS) {
@@ -28,19 +36,24 @@ export const notifications = {
    *   data: Record<string, string>}} notification
    * @returns {Promise<void>}
    */
-  async showNotification({ channelName, ...content }) {
+  async showNotification({ body, channelName, data, id, title }) {
     await notifee.createChannel({
       id: CHANNEL_ID,
       name: channelName,
       importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({
-      ...content,
+      id,
+      title: escapeText(title),
+      body: escapeText(body),
+      data,
       android: {
         channelId: CHANNEL_ID,
         color: colors.primary,
         pressAction: { id: 'default' },
         smallIcon: 'ic_notification',
+        // Without this style, Android truncates the body to one line.
+        style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
         visibility: AndroidVisibility.PRIVATE,
       },
     });

@@ -1,4 +1,6 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AndroidStyle, EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
 import { notifications } from './notifications';
 
 jest.mock('@notifee/react-native', () =>
@@ -25,6 +27,22 @@ it('displays on its channel with a press action', async () => {
       channelId,
       pressAction: { id: 'default' },
     }),
+  });
+});
+
+it.each([
+  ['android', 'A&amp;B &lt;Centro>'],
+  ['ios', 'A&B <Centro>'],
+])('displays markup as literal text on %s', async (platform, expectedText) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const text = 'A&B <Centro>';
+
+  await notifications.showNotification({ ...CONTENT, title: text, body: text });
+
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    title: expectedText,
+    body: expectedText,
+    android: { style: { type: AndroidStyle.BIGTEXT, text: expectedText } },
   });
 });
 
