@@ -23,6 +23,8 @@ EQUATOR_METERS = 40_075_017
 LAND_COLOR, STREET_COLOR = "#E8F0F5", "#FFFFFF"
 STREET_WIDTHS_METERS = {"motorway": 16, "trunk": 16, "primary": 13, "secondary": 12, "tertiary": 10}
 DEFAULT_WIDTH_METERS = 7
+MAX_LATITUDE = 85
+MAX_RADIUS_METERS = 5_000
 
 Point = tuple[float, float]
 # The width in metres, and the points in the unit square.
@@ -32,6 +34,17 @@ Street = tuple[int, list[Point]]
 def project_point(lng: float, lat: float) -> Point:
     """Return the Web Mercator position in the unit square."""
     return (lng + 180) / 360, (1 - math.asinh(math.tan(math.radians(lat))) / math.pi) / 2
+
+
+def load_streets(path: Path) -> list[Street]:
+    return [
+        (
+            STREET_WIDTHS_METERS.get(feature["properties"].get("highway"), DEFAULT_WIDTH_METERS),
+            [project_point(lng, lat) for lng, lat, *_ in feature["geometry"]["coordinates"]],
+        )
+        for feature in json.loads(path.read_bytes())["features"]
+        if feature["geometry"]["type"] == "LineString"
+    ]
 
 
 def render_tile(
@@ -73,17 +86,19 @@ def main() -> None:
     parser.add_argument("--radius-meters", type=float, default=600)
     arguments = parser.parse_args()
 
-    streets = [
-        (
-            STREET_WIDTHS_METERS.get(feature["properties"].get("highway"), DEFAULT_WIDTH_METERS),
-            [project_point(lng, lat) for lng, lat, *_ in feature["geometry"]["coordinates"]],
-        )
-        for feature in json.loads(arguments.streets.read_bytes())["features"]
-        if feature["geometry"]["type"] == "LineString"
-    ]
+    if not abs(arguments.lat) <= MAX_LATITUDE:
+        parser.error(f"--lat must be between -{MAX_LATITUDE} and {MAX_LATITUDE}")
+    if not 0 < arguments.radius_meters <= MAX_RADIUS_METERS:
+        parser.error(f"--radius-meters must be above 0 and at most {MAX_RADIUS_METERS}")
+    try:
+        streets = load_streets(arguments.streets)
+    except (OSError, ValueError, KeyError, TypeError) as error:
+        parser.error(f"cannot read {arguments.streets} as a GeoJSON FeatureCollection: {error}")
     world_meters = EQUATOR_METERS * math.cos(math.radians(arguments.lat))
     radius = arguments.radius_meters / world_meters
     center = project_point(arguments.lng, arguments.lat)
+    if not any(math.dist(point, center) <= radius for _, points in streets for point in points):
+        parser.error(f"{arguments.streets} has no LineString within the radius of --lat and --lng")
 
     shutil.rmtree(OUTPUT_DIRECTORY, ignore_errors=True)
     for zoom in ZOOMS:
