@@ -1,4 +1,5 @@
 import { ATM_LOCATION } from '../dev/simulator/partners';
+import { formatShortMoney } from '../src/utils/money';
 import {
   confirmAmount,
   createPartners,
@@ -129,4 +130,39 @@ test('offers to scan again when the session expires on the form', async ({
   await phone.pressButton('Escanear otro código');
 
   await expectHeading(phone, 'Escanear');
+});
+
+test('waits for an order that is in flight when the session expires', async ({
+  phone,
+  page,
+  advanceClock,
+}) => {
+  await scanCode(phone, (await atm.openSession()).code);
+  await expect(phone.getText(ATM_LOCATION)).toBeVisible();
+  await advanceClock(295);
+  const heldRoutes = [];
+  await page.route('**/api/withdrawals', route => heldRoutes.push(route));
+  await confirmAmount(phone, holder, '200');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  const [route] = heldRoutes;
+  const response = await route.fetch();
+
+  await advanceClock(5);
+
+  await expect(phone.getText('Tu dinero no se movió')).toBeHidden();
+  await route.fulfill({ response });
+  await expectHeading(phone, 'Retiro en proceso');
+});
+
+test("states the server's limit in the menu", async ({ phone, page }) => {
+  const scanResponse = page.waitForResponse('**/api/scans');
+  await phone.pressButton('Retirar');
+  const card = page.getByRole('button', { name: /En cajero/ });
+  const cardText = await card.innerText();
+  await card.click();
+
+  await phone.showCodeToCamera((await atm.openSession()).code);
+
+  const { limitCents } = await (await scanResponse).json();
+  expect(cardText).toContain(`Hasta ${formatShortMoney(limitCents)}\n`);
 });

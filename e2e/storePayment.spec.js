@@ -38,7 +38,7 @@ test("pays the amount of a store's QR, and the store learns it", async ({
 test('asks for the amount of a static QR', async ({ phone }) => {
   const { payload } = await till.createQr();
   await phone.pressButton('Pagar');
-  await pressMethod(phone, 'Escanear el código de la tienda');
+  await pressMethod(phone, 'Escanear en la caja');
   await phone.showCodeToCamera(payload);
   await expect(phone.getText(LARGE_CHAIN)).toBeVisible();
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { withdrawalsApi } from '../../api/withdrawalsApi';
 import AmountFormScreen from '../../components/AmountFormScreen';
@@ -11,6 +12,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useIsExpired } from '../../hooks/useServerClock';
+import { selectMoneyRequest } from '../../store/moneyRequestSlice';
 
 const PRESETS_CENTS = [20000, 50000, 100000, 200000];
 
@@ -19,8 +21,11 @@ const AtmWithdrawalScreen = ({ navigation, route: { params } }) => {
   const { atmSessionId, expiresAt, limitCents, location, multipleCents, name } =
     params.scan;
   const title = t('withdraw.atmHeader');
+  const isExpired = useIsExpired(expiresAt);
+  const moneyRequest = useSelector(selectMoneyRequest);
 
-  if (useIsExpired(expiresAt)) {
+  // An order in flight may have reached the server before the expiry.
+  if (isExpired && !moneyRequest) {
     return (
       <Screen
         footer={
@@ -46,7 +51,7 @@ const AtmWithdrawalScreen = ({ navigation, route: { params } }) => {
     <AmountFormScreen
       endpoint={withdrawalsApi.endpoints.createWithdrawal}
       getDebit={() => ({
-        title: t('withdraw.confirm', { location: location }),
+        title: t('withdraw.confirm', { location }),
         body: { channel: 'atm', atmSessionId },
       })}
       getRules={() => ({

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetChainsQuery } from '../../api/withdrawalsApi';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import GoHomeButton from '../../components/GoHomeButton';
 import LoadingScreen from '../../components/LoadingScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -10,7 +10,7 @@ import StoreWithdrawalForm from './StoreWithdrawalForm';
 
 const SKELETON_BLOCK_HEIGHTS = [60, 60, 104, 64];
 
-const StoreWithdrawalScreen = ({ navigation }) => {
+const StoreWithdrawalScreen = () => {
   const { t } = useTranslation();
   const { data: chains, error, refetch } = useGetChainsQuery();
   const header = <ScreenHeader title={t('withdraw.storeHeader')} />;
@@ -30,13 +30,7 @@ const StoreWithdrawalScreen = ({ navigation }) => {
     return (
       <Screen header={header} isCentered>
         <EmptyState
-          action={
-            <Button
-              label={t('common.goHome')}
-              onPress={() => navigation.popToTop()}
-              variant="outline"
-            />
-          }
+          action={<GoHomeButton variant="outline" />}
           icon="shopping-bag"
           message={t('withdraw.noChainsMessage')}
           title={t('withdraw.noChainsTitle')}

@@ -7,7 +7,8 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionTitle from '../../components/SectionTitle';
 
-// For the description only; the form takes its limit from the scanned ATM.
+// For the description only, before any scan. e2e/atmWithdrawal.spec.js compares
+// it with the server's limit, which the form uses.
 const ATM_LIMIT_CENTS = 900000;
 
 const WithdrawScreen = ({ navigation }) => {
