@@ -20,7 +20,7 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.dialects import postgresql, sqlite
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 
 from cauce.batching import BatchAbortedError, BatchExecutor
 from cauce.clock import Clock
@@ -35,6 +35,10 @@ Parameters = Mapping[str, Any]
 
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
 SQLITE_BATCH_SIZE = 64
+CONFLICT_RETRY_COUNT = 2
+# How PostgreSQL reports a lost race: deadlock, unique violation and foreign key violation.
+# The loser is rolled back, and on a rerun its checks see what the winner committed.
+CONFLICT_SQLSTATES = ("40P01", "23505", "23503")
 POSTGRESQL_THREAD_COUNT = 4
 
 
@@ -120,7 +124,12 @@ class Transaction:
 def _configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
     # The driver's implicit BEGIN is deferred and skips SELECT, so `_begin` issues its own.
     connection.isolation_level = None
-    connection.execute("PRAGMA journal_mode = WAL")
+    try:
+        connection.execute("PRAGMA journal_mode = WAL")
+    except sqlite3.OperationalError as error:
+        # Another process is making the same switch, which the file then stores for both.
+        if error.sqlite_errorcode != sqlite3.SQLITE_BUSY:
+            raise
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
 
@@ -208,6 +217,12 @@ class Database:
             with transaction.begin_savepoint():
                 return function(transaction, *args, **kwargs)
 
+        for _ in range(CONFLICT_RETRY_COUNT):
+            try:
+                return await self.write_executor.submit_job(call_function)
+            except DBAPIError as error:
+                if getattr(error.orig, "sqlstate", None) not in CONFLICT_SQLSTATES:
+                    raise
         return await self.write_executor.submit_job(call_function)
 
     def close(self) -> None:

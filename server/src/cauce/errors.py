@@ -67,6 +67,7 @@ class ErrorCode(StrEnum):
     DEPOSIT_ALREADY_COLLECTED = "deposit_already_collected", 409
     DEPOSIT_NOT_AVAILABLE = "deposit_not_available", 409
     DEPOSIT_EXPIRED = "deposit_expired", 409
+    DEPOSIT_CANCELLED = "deposit_cancelled", 409
 
     CASE_ALREADY_OPEN = "case_already_open", 409
     CASE_LIMIT_EXCEEDED = "case_limit_exceeded", 409

@@ -47,7 +47,12 @@ class HolderCaller(Caller):
         *args: Arguments.args,
         **kwargs: Arguments.kwargs,
     ) -> Result:
-        return await self.database.run_write_transaction(self._bind(function), *args, **kwargs)
+        def call_function(transaction: Transaction) -> Result:
+            lock_account(transaction, authenticate_holder(transaction, self.token).user_id)
+            # Authenticates again: a freeze, recovery or erasure that held the lock ends sessions.
+            return self._bind(function)(transaction, *args, **kwargs)
+
+        return await self.database.run_write_transaction(call_function)
 
     async def run_with_pin(
         self, pin: str, function: Callable[[Transaction, LockedAccount], Result]
@@ -100,6 +105,10 @@ async def get_database(request: Request) -> Database:
 
 async def admit_anonymous_request(request: Request) -> None:
     request.app.state.admission.admit_anonymous_request(request.scope)
+
+
+def admit_refresh_token(request: Request, token: str) -> None:
+    request.app.state.admission.admit_token_request(request.scope, "refreshToken", token)
 
 
 holder_scheme = BearerScheme("holderAccessToken", HolderCaller)

@@ -1,9 +1,12 @@
 """Turns every failure into the one error body."""
 
+import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
+from cauce.batching import BatchAbortedError
 from cauce.errors import DomainError, ErrorCode, ServerBusyError
 from cauce.schemas import ErrorBody
 
@@ -11,6 +14,9 @@ _HEADERS_BY_HTTP_STATUS = {
     401: {"WWW-Authenticate": "Bearer"},
     503: {"Retry-After": str(ServerBusyError.RETRY_AFTER_SECONDS)},
 }
+
+logger = structlog.get_logger()
+
 _CODE_BY_HTTP_STATUS = {
     code.http_status: code
     for code in (ErrorCode.NOT_FOUND, ErrorCode.METHOD_NOT_ALLOWED, ErrorCode.REQUEST_TOO_LARGE)
@@ -41,6 +47,15 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DomainError)
     async def handle_domain_error(_request: Request, error: DomainError) -> Response:
         return build_error_response(error)
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(BatchAbortedError)
+    async def handle_database_failure(request: Request, error: Exception) -> Response:
+        # No traceback, since an outage fails every request and the log may share the full disk.
+        logger.error("database_unavailable", path=request.scope["path"], cause=str(error.__cause__))
+        # A connection can be lost after the commit, so the request may have taken effect.
+        message = "Database operation failed; the outcome of the request is unknown"
+        return build_error_response(DomainError(ErrorCode.DATABASE_UNAVAILABLE, message))
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:

@@ -7,13 +7,16 @@ from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import inspect
+from sqlalchemy import func, inspect, select
 
 from cauce.clock import Clock, SystemClock
 from cauce.config import Settings
 from cauce.database import Database, Transaction
 from cauce.errors import ConfigurationError
 from cauce.secret_key import record_secret_key, secret_key_fingerprints, verify_secret_key
+
+# The key of a PostgreSQL advisory lock: "cauce" in ASCII.
+MIGRATION_LOCK_KEY = 0x6361756365
 
 
 def _create_alembic_config() -> Config:
@@ -23,12 +26,14 @@ def _create_alembic_config() -> Config:
 
 
 def migrate_database(settings: Settings) -> None:
-    """Create or upgrade the schema in one transaction."""
+    """Create or upgrade the schema in one transaction. Concurrent calls run one at a time."""
     with closing(Database(settings, SystemClock())) as database:
         if database.engine.dialect.name == "sqlite":
             # SQLite would create the file, and so its WAL, readable by every local user.
             Path(str(database.engine.url.database)).touch(mode=0o600)
         with database.begin_write() as transaction:
+            if database.engine.dialect.name == "postgresql":
+                transaction.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
             if inspect(transaction.connection).has_table(secret_key_fingerprints.name):
                 verify_secret_key(transaction)
             config = _create_alembic_config()
