@@ -1,5 +1,5 @@
 import os
-from contextlib import closing
+from contextlib import ExitStack, closing
 
 import pytest
 from typer.testing import CliRunner
@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 from cauce.cli.main import app
 from tests.support.databases import PostgresqlStorage, SqliteStorage
 from tests.support.factories import create_chain, create_holder
+from tests.support.processes import ServerProcess
 from tests.support.server import SECRET_KEY, Server, build_settings
 from tests.support.smtp_sink import SmtpSink
 
@@ -48,6 +49,13 @@ def sqlite_engine(database):
 
 
 @pytest.fixture
+def postgresql_engine(database):
+    if database.engine.dialect.name != "postgresql":
+        pytest.skip("specific to PostgreSQL")
+    return database.engine
+
+
+@pytest.fixture
 def clock(server):
     return server.clock
 
@@ -72,6 +80,19 @@ def chain(server):
 def smtp_sink():
     with closing(SmtpSink()) as sink:
         yield sink
+
+
+@pytest.fixture
+def start_server(settings, tmp_path, smtp_sink):
+    """A function that starts `cauce serve` on the test's database, with the given settings."""
+    with ExitStack() as stack:
+
+        def start_process(**overrides):
+            process = ServerProcess(settings.database_url, tmp_path, smtp_sink, **overrides)
+            stack.enter_context(closing(process)).wait_until_ready()
+            return process
+
+        yield start_process
 
 
 @pytest.fixture

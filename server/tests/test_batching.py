@@ -5,6 +5,7 @@ import threading
 
 import pytest
 from sqlalchemy import event, insert
+from sqlalchemy.exc import OperationalError
 
 from cauce.batching import BatchAbortedError
 from cauce.errors import CommittingError, DomainError, ErrorCode
@@ -110,6 +111,18 @@ def test_transaction_rolled_back_by_sqlite_fails_the_whole_batch(server):
 
     assert [type(result) for result in results] == [BatchAbortedError] * 3
     assert list_stored_names(server) == []
+
+
+def test_full_disk_stores_exactly_the_acknowledged_writes_of_a_batch(server, sqlite_engine):
+    @event.listens_for(sqlite_engine, "checkout")
+    def limit_page_count(connection, _record, _proxy):
+        # SQLite raises a limit below the current size to that size.
+        connection.execute("PRAGMA max_page_count = 1")
+
+    results = run_as_one_batch(server.database, list(map(build_write, ["a", "b" * 500_000, "c"])))
+
+    assert isinstance(results[1], BatchAbortedError | OperationalError)
+    assert list_stored_names(server) == [result for result in results if isinstance(result, str)]
 
 
 def test_write_cancelled_in_the_queue_is_skipped(server):

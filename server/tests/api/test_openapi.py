@@ -4,27 +4,18 @@ import json
 from pathlib import Path
 
 from cauce.errors import ErrorCode
-from cauce.partners.models import PartnerType
 from tests.support.clients import get_refusal
-from tests.support.factories import create_partner_client
 from tests.support.openapi import (
     DOCUMENT,
     OPERATIONS,
     SCHEMAS,
     build_body,
+    get_allowed_caller,
     parametrize_routes,
     send_request,
 )
 
 MALFORMED_VALUES = ["abc\0def1", "abc\ud800def1", "a1" * 2_000, 2**63, -(2**63) - 1, 1e308, [], {}]
-PARTNER_TYPES_BY_SEGMENT = {"atm": PartnerType.ATM, "card": PartnerType.CARD}
-
-
-def get_allowed_caller(holder, route):
-    if " /partner/" not in route:
-        return holder
-    partner_type = PARTNER_TYPES_BY_SEGMENT.get(route.split("/")[2], PartnerType.STORE)
-    return create_partner_client(holder.server, partner_type, "Socio")
 
 
 def test_committed_document_is_current():

@@ -43,18 +43,25 @@ class PostgresqlStorage:
         name = f"cauce_test_{uuid.uuid4().hex}"
         self._execute(f"CREATE SCHEMA {name}")
         self._schema_names.append(name)
-        url = self._url.update_query_dict({"options": f"-csearch_path={name}"})
+        url = self._url.update_query_dict(
+            {"options": f"-csearch_path={name}", "application_name": name}
+        )
         return url.render_as_string(hide_password=False)
 
     def create_migrated_url(self):
         """Empty the one migrated schema, which is much faster than migrating another."""
-        for table in reversed(metadata.sorted_tables):
-            if table is not secret_key_fingerprints:
-                self._execute(f"DELETE FROM {self._schema_names[0]}.{table.name}")
+        statements = (
+            f"DELETE FROM {self._schema_names[0]}.{table.name}"
+            for table in reversed(metadata.sorted_tables)
+            if table is not secret_key_fingerprints
+        )
+        self._execute("; ".join(statements))
         return self._migrated_url
 
     def close(self):
-        self._execute(f"DROP SCHEMA {', '.join(self._schema_names)} CASCADE")
+        # One at a time, since a transaction can lock only so many tables.
+        for name in self._schema_names:
+            self._execute(f"DROP SCHEMA {name} CASCADE")
         self._engine.dispose()
 
     def _execute(self, sql):

@@ -6,8 +6,9 @@ import re
 import pytest
 
 from cauce.app import create_api
+from cauce.partners.models import PartnerType
 from tests.support.clients import PASSWORD, PIN, generate_key
-from tests.support.factories import CURP, EMAIL
+from tests.support.factories import CURP, EMAIL, create_partner_client
 
 DOCUMENT = create_api().openapi()
 SCHEMAS = DOCUMENT["components"]["schemas"]
@@ -68,6 +69,14 @@ FIELD_VALUES = {
     "verificationCode": "0" * 8,
 }
 QUERY_VALUES = {"ref": "0" * 12}
+PARTNER_TYPES_BY_SEGMENT = {"atm": PartnerType.ATM, "card": PartnerType.CARD}
+
+
+def get_allowed_caller(holder, route):
+    if " /partner/" not in route:
+        return holder
+    partner_type = PARTNER_TYPES_BY_SEGMENT.get(route.split("/")[2], PartnerType.STORE)
+    return create_partner_client(holder.server, partner_type, "Socio")
 
 
 def parametrize_routes(is_included):
@@ -85,9 +94,10 @@ def build_body(route):
     return {name: FIELD_VALUES[name] for name in SCHEMAS[reference.split("/")[-1]]["properties"]}
 
 
-def send_request(caller, route, *, path_value=None, **fields):
+def send_request(caller, route, *, path_value=None, query=(), headers=(), content=None, **fields):
+    """`content` replaces the body; `query`, `headers` and `fields` replace single values."""
     method, path = route.split()
-    query = {
+    required_query = {
         parameter["name"]: QUERY_VALUES[parameter["name"]]
         for parameter in OPERATIONS[route].get("parameters", [])
         if parameter["in"] == "query" and parameter["required"]
@@ -95,11 +105,12 @@ def send_request(caller, route, *, path_value=None, **fields):
     return caller.server.client.request(
         method,
         re.sub(r"\{\w+\}", path_value or generate_key(), path),
-        params=query,
-        content=json.dumps(build_body(route) | fields),
+        params=required_query | dict(query),
+        content=content or json.dumps(build_body(route) | fields),
         headers={
             "Authorization": f"Bearer {caller.token}".strip(),
             "Content-Type": "application/json",
             "Idempotency-Key": generate_key(),
+            **dict(headers),
         },
     )

@@ -37,7 +37,19 @@ class RecordingMailer:
         self.emails.append(email)
 
 
-class Server:
+class ServerDatabase:
+    """Direct access to the `database` of a server."""
+
+    def execute(self, statement):
+        with self.database.begin_write() as transaction:
+            transaction.execute(statement)
+
+    def fetch_rows(self, table):
+        with self.database.begin_read() as transaction:
+            return transaction.execute(select(table).order_by(*table.primary_key)).all()
+
+
+class Server(ServerDatabase):
     def __init__(self, settings, mailer=None, biller_gateway=None):
         self.clock = ManualClock()
         self.mailer = mailer or RecordingMailer()
@@ -63,14 +75,6 @@ class Server:
     def receive_emails(self):
         self.deliver_outbox()
         return self.mailer.emails
-
-    def execute(self, statement):
-        with self.database.begin_write() as transaction:
-            transaction.execute(statement)
-
-    def fetch_rows(self, table):
-        with self.database.begin_read() as transaction:
-            return transaction.execute(select(table).order_by(*table.primary_key)).all()
 
     def close(self):
         self.client.close()
