@@ -41,6 +41,13 @@ def test_code_replaces_the_address(holder):
     assert get_addresses(holder) == (NEW_EMAIL, NEW_EMAIL)
 
 
+def test_code_verifies_an_unchanged_address_once(holder):
+    code = request_code(holder, email=EMAIL)
+    get_result(confirm_change(holder, code))
+
+    assert get_refusal(confirm_change(holder, code)) == INVALID_CODE
+
+
 def test_new_address_gets_the_code_and_the_old_one_a_notice(server, holder):
     confirm_change(holder, request_code(holder))
 

@@ -162,8 +162,18 @@ def test_registration_token_recovers_nothing(server, holder):
     assert get_refusal(set_password(holder, token)) == INVALID_TOKEN
 
 
-def test_institution_code_recovers_once(holder):
-    code = request_recovery_code(holder, "institution")
+def test_emailed_code_survives_a_lost_response(holder):
+    code = request_recovery_code(holder)
+    verify_code(holder, code)
+
+    token = get_result(verify_code(holder, code))["recoveryToken"]
+
+    assert get_refusal(set_password(holder, token)) == ACCEPTED
+
+
+@pytest.mark.parametrize("channel", ["email", "institution"])
+def test_code_recovers_once(holder, channel):
+    code = request_recovery_code(holder, channel)
     set_password(holder, get_result(verify_code(holder, code))["recoveryToken"])
 
     assert get_refusal(verify_code(holder, code)) == INVALID_CODE

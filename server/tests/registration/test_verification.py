@@ -5,9 +5,10 @@ from functools import partial
 import pytest
 
 from tests.support.clients import call_concurrently, get_refusal, get_result
-from tests.support.factories import create_roster_entry
+from tests.support.factories import CURP, create_roster_entry
 from tests.support.registration import (
     check_curp,
+    register,
     request_email_code,
     request_institution_code,
     verify_code,
@@ -57,11 +58,20 @@ def test_concurrent_guesses_get_five_attempts(server):
     assert Counter(map(get_refusal, responses)) == {INVALID: 5, EXCEEDED: 7}
 
 
-def test_email_code_is_single_use(server):
+def test_email_code_survives_a_lost_response(server):
     code = request_email_code(server)
     verify_code(server, code)
 
-    assert get_refusal(verify_code(server, code)) == INVALID
+    assert get_refusal(verify_code(server, code)) == ACCEPTED
+
+
+def test_code_that_registered_an_account_cannot_recover_it(server):
+    code = request_email_code(server)
+    get_result(register(server, get_result(verify_code(server, code))["registrationToken"]))
+
+    response = server.client.post("/recovery/verify", json={"curp": CURP, "verificationCode": code})
+
+    assert get_refusal(response) == INVALID
 
 
 def test_resend_replaces_the_code_and_restores_the_attempts(server):

@@ -8,7 +8,7 @@ import { getApiLanguage } from '../../i18n/createI18n';
 const { recoverAccount, requestRecoveryCode, verifyRecoveryCode } =
   authApi.endpoints;
 
-// A verification code works once, so `password` goes back past its step.
+// The code is already verified, so `password` goes back past its step.
 const PREVIOUS_STEPS = { code: 'curp', password: 'curp' };
 
 /** The steps of recovery: curp, code, password, recovered. */

@@ -8,7 +8,7 @@ import { normalizeEmail } from '../../utils/email';
 
 const { checkCurp, register, verifyCurp } = registrationApi.endpoints;
 
-// A verification code works once, so `details` goes back past its step.
+// The code is already verified, so `details` goes back past its step.
 const PREVIOUS_STEPS = {
   curp: 'documents',
   code: 'curp',

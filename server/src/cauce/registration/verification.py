@@ -86,7 +86,8 @@ def verify_code(
     """Return the address that `code` was e-mailed to, or None for an institution code.
 
     A guess is charged to the e-mailed code while that has attempts left, and only then to the
-    institution code, so that mistyping the former never disables the latter.
+    institution code, so that mistyping the former never disables the latter. The code
+    stays valid, so that a lost response can be retried; the step that it authorizes deletes it.
     """
     parameters = {"curp": curp, "now": transaction.now}
     live_codes = transaction.execute(_SELECT_LIVE_CODES, parameters)
@@ -105,12 +106,8 @@ def verify_code(
 
     for candidate in candidates:
         if transaction.keyring.verify_hash(candidate.code_hash, HASH_PURPOSE, curp, code):
-            # An institution code takes a visit to replace, so it outlives a lost response.
-            # The step that it authorizes ends it with `delete_codes`.
-            if candidate.channel == VerificationChannel.INSTITUTION:
-                return None
-            delete_code(transaction, curp, candidate.channel)
-            return str(candidate.email)
+            email: str | None = candidate.email
+            return email
     raise CommittingError(
         ErrorCode.INVALID_VERIFICATION_CODE, "verificationCode is incorrect or expired"
     )

@@ -35,6 +35,7 @@ def confirm_email_change(transaction: Transaction, user_id: str, code: str) -> U
     email = verification.verify_code(
         transaction, identity.curp, code, [VerificationChannel.NEW_EMAIL]
     )
+    verification.delete_code(transaction, identity.curp, VerificationChannel.NEW_EMAIL)
     update_identity(transaction, user_id, email=email, verified_email=email)
     if email != identity.verified_email:
         revoke_mailbox_proofs(transaction, identity)
