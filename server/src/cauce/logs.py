@@ -1,4 +1,5 @@
 import logging
+from contextlib import suppress
 from typing import Any
 
 import structlog
@@ -11,12 +12,21 @@ _PROCESSORS: list[Processor] = [
 ]
 
 
+class _StdoutLogger(structlog.WriteLogger):
+    def msg(self, message: str) -> None:
+        # A full disk or a closed pipe costs the line, never the request or the job that logs it.
+        with suppress(OSError):
+            super().msg(message)
+
+    info = warning = error = exception = critical = msg
+
+
 def configure_logging() -> None:
     """Write JSON lines to stdout. Tracebacks omit local variables, which hold secrets."""
     structlog.configure(
         processors=[*_PROCESSORS, structlog.processors.JSONRenderer()],
         wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
-        logger_factory=structlog.WriteLoggerFactory(),
+        logger_factory=lambda *_names: _StdoutLogger(),
         cache_logger_on_first_use=True,
     )
 

@@ -5,8 +5,9 @@ from contextlib import closing, contextmanager
 import pytest
 
 from cauce.api import admission, rate_limit
+from cauce.auth import passwords
 from cauce.database import POSTGRESQL_THREAD_COUNT
-from tests.support.clients import BearerClient, generate_key, get_refusal
+from tests.support.clients import PASSWORD, BearerClient, generate_key, get_refusal
 from tests.support.factories import create_holder
 from tests.support.server import Server, build_settings
 
@@ -66,7 +67,7 @@ def test_full_write_queue_spares_reads(database, holder):
 
 def test_full_read_queue_refuses_every_kind_of_caller(database, client, holder, chain):
     with fill_queue(database.read_executor):
-        responses = [holder.get("/home"), chain.redeem("1"), client.get("/ready")]
+        responses = [holder.get("/home"), holder.refresh(), chain.redeem("1"), client.get("/ready")]
 
     assert set(map(get_refusal, responses)) == {BUSY}
 
@@ -74,6 +75,18 @@ def test_full_read_queue_refuses_every_kind_of_caller(database, client, holder, 
 def test_saturated_server_is_still_alive(database, client):
     with fill_queue(database.read_executor):
         assert client.get("/health").status_code == 200
+
+
+def test_full_hashing_queue_refuses_sign_in_without_counting_a_failure(client, holder, monkeypatch):
+    body = {"username": holder.username, "password": PASSWORD}
+    capacity = threading.BoundedSemaphore(1)
+    monkeypatch.setattr(passwords, "_executor_capacity", capacity)
+
+    with capacity:
+        refusals = {get_refusal(client.post("/login", json=body)) for _ in range(6)}
+
+    assert refusals == {BUSY}
+    assert [client.post("/login", json=body).status_code for _ in range(2)] == [200, 200]
 
 
 def test_holder_is_limited_for_the_rest_of_the_minute(limited_server):
@@ -93,6 +106,13 @@ def test_limited_holder_does_not_limit_another_at_the_same_address(limited_serve
         holder.get("/balance")
 
     assert other_holder.get("/balance").status_code == 200
+
+
+def test_refreshes_are_limited_per_session(holder):
+    for _ in range(admission.REFRESHES_PER_MINUTE):
+        assert holder.refresh().status_code == 200
+
+    assert get_refusal(holder.refresh()) == LIMITED
 
 
 def test_unknown_tokens_are_limited_per_address_and_spare_an_active_holder(limited_server):

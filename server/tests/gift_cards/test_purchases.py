@@ -184,10 +184,12 @@ def test_pages_list_each_card_once_newest_first(server, holder):
     assert last_page["nextCursor"] is None
 
 
-def test_reconciliation_finds_a_purchase_without_its_code(server, gift_card):
+def test_reconciliation_finds_a_purchase_without_its_code(server, holder, gift_card):
     server.execute(delete(gift_codes))
 
     with server.database.begin_read() as transaction:
         violations = list(find_violations(transaction, GIFT_CARD_CHECKS))
 
-    assert violations == [f"movement {gift_card['id']}: paid 10000 cents for a gift code worth 0"]
+    assert violations == [
+        f"account {holder.id}: movement {gift_card['id']} paid 10000 cents for a gift code worth 0"
+    ]

@@ -31,6 +31,7 @@ def test_email_may_be_empty(database, import_roster):
         ("curp", "OXCA5501"),
         ("full_name", ""),
         ("birth_date", "29/02/1955"),
+        ("birth_date", "01/01/2099"),
         ("email", "no tiene"),
         ("email", "antonio@example"),
         ("email", "antonio..chan@example.com"),

@@ -1,8 +1,10 @@
+import re
 import zipfile
 from datetime import date
 
 import openpyxl
 import pytest
+from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
 from cauce.imports import sources
 from cauce.imports.deposits import DEPOSIT_IMPORTER
@@ -11,10 +13,31 @@ from cauce.imports.runner import import_file
 from tests.imports.files import CURP, DEPOSIT_CELLS, build_deposit_line, load_deposits
 
 HEADER = list(DEPOSIT_CELLS)
+SHEET_PATH = "xl/worksheets/sheet1.xml"
+TYPES_PATH = "[Content_Types].xml"
 
 
 def build_row(**cells):
     return list((DEPOSIT_CELLS | cells).values())
+
+
+def share_strings(path, rewrite_string):
+    """Move the inline text that openpyxl writes to a shared table, where Excel keeps it."""
+    with zipfile.ZipFile(path) as archive:
+        members = {name: archive.read(name).decode() for name in archive.namelist()}
+    strings = []
+
+    def share_string(match):
+        strings.append(f"<si>{rewrite_string(match[1])}</si>")
+        return f't="s"><v>{len(strings) - 1}</v>'
+
+    members[SHEET_PATH] = re.sub(r't="inlineStr"><is>(.*?)</is>', share_string, members[SHEET_PATH])
+    members["xl/sharedStrings.xml"] = f'<sst xmlns="{SHEET_MAIN_NS}">{"".join(strings)}</sst>'
+    part = f'<Override PartName="/xl/sharedStrings.xml" ContentType="{SHARED_STRINGS}"/>'
+    members[TYPES_PATH] = members[TYPES_PATH].replace("</Types>", f"{part}</Types>")
+    with zipfile.ZipFile(path, "w") as archive:
+        for name, content in members.items():
+            archive.writestr(name, content)
 
 
 @pytest.fixture
@@ -37,6 +60,20 @@ def test_typed_cells_give_the_result_of_the_clean_file(import_sheets, import_dep
     import_sheets(Notas=[["Instrucciones"]], Pagos=[["Pagos de enero"], [], HEADER, [], row])
 
     assert import_deposits(build_deposit_line()).unchanged_count == 1
+
+
+def test_shared_text_with_mixed_formatting_is_read_whole(database, file_path):
+    workbook = openpyxl.Workbook()
+    for row in (HEADER, build_row(program="PROGRAM")):
+        workbook.active.append(row)
+    workbook.save(file_path)
+    runs = "<r><t>Pen</t></r><r><t>sión</t></r><rPh><t>phonetic</t></rPh>"
+    share_strings(file_path, lambda xml: xml.replace("<t>PROGRAM</t>", runs))
+
+    import_file(database, DEPOSIT_IMPORTER, file_path)
+
+    (deposit,) = load_deposits(database)
+    assert (deposit.curp, deposit.program, deposit.period) == (CURP, "Pensión", "2027-01")
 
 
 def test_binary_rounding_error_does_not_change_an_amount(database, import_sheets):
@@ -76,7 +113,9 @@ def test_unreadable_workbook_is_refused(database, file_path, content, expected_c
         import_file(database, DEPOSIT_IMPORTER, file_path)
 
 
-@pytest.mark.parametrize("limit_name", ["MAX_FILE_MEGABYTES", "MAX_SHARED_STRINGS_MEGABYTES"])
+@pytest.mark.parametrize(
+    "limit_name", ["MAX_UNCOMPRESSED_MEGABYTES", "MAX_SHARED_STRINGS_MEGABYTES"]
+)
 def test_workbook_over_a_size_limit_when_uncompressed_is_refused(
     database, file_path, monkeypatch, limit_name
 ):

@@ -59,7 +59,7 @@ def credit_account(holder, amount_cents):
     movement = NewMovement(MovementType.BENEFIT, amount_cents, "Pensión 2027-1")
     with holder.server.database.begin_write() as transaction:
         account = lock_account(transaction, holder.id)
-        return post_credit(transaction, account, movement, "program:pension")
+        return post_credit(transaction, account, movement, "test_funds")
 
 
 def freeze_account(holder):

@@ -6,10 +6,13 @@ therefore learn no more than sequential ones.
 """
 
 import asyncio
+import threading
 import unicodedata
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
@@ -17,16 +20,19 @@ from sqlalchemy import bindparam, select
 
 from cauce.attempts import AttemptLimit
 from cauce.auth.identities import Identity, lock_identity_by_username
-from cauce.database import Database, Transaction
-from cauce.errors import CommittingError, ErrorCode
+from cauce.database import Database, Result, Transaction
+from cauce.errors import CommittingError, ErrorCode, ServerBusyError
 from cauce.users.models import users
 
 PASSWORD_LIMIT = AttemptLimit(
     "password", max_count=5, window=timedelta(days=1), lockout=timedelta(minutes=15)
 )
+# About three seconds of work for the two threads.
+MAX_PENDING_HASHES = 256
 
 _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 _executor = ThreadPoolExecutor(2, "argon2")
+_executor_capacity = threading.BoundedSemaphore(MAX_PENDING_HASHES)
 
 _SELECT_HASH = select(users.c.password_hash).where(users.c.username == bindparam("username"))
 
@@ -62,16 +68,23 @@ def _find_password_hash(transaction: Transaction, username: str) -> str | None:
     return transaction.execute(_SELECT_HASH, {"username": username}).scalar()
 
 
+async def _run_argon2(function: Callable[[], Result]) -> Result:
+    if not _executor_capacity.acquire(blocking=False):
+        raise ServerBusyError("password hashing")
+    try:
+        return await asyncio.get_running_loop().run_in_executor(_executor, function)
+    finally:
+        _executor_capacity.release()
+
+
 async def hash_password(password: str) -> str:
     """Run `compute_password_hash` off the event loop."""
-    loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_executor, compute_password_hash, password)
+    return await _run_argon2(partial(compute_password_hash, password))
 
 
 async def check_password(database: Database, username: str, password: str) -> PasswordCheck:
     password_hash = await database.run_read_transaction(_find_password_hash, username)
-    loop = asyncio.get_running_loop()
-    is_match = await loop.run_in_executor(_executor, _is_password_match, password_hash, password)
+    is_match = await _run_argon2(partial(_is_password_match, password_hash, password))
     return PasswordCheck(username, password_hash if is_match else None)
 
 

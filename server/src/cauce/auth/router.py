@@ -1,4 +1,6 @@
-from cauce.api.callers import Anonymous, Holder, HolderCaller, RequestDatabase
+from fastapi import Request
+
+from cauce.api.callers import Anonymous, Holder, HolderCaller, RequestDatabase, admit_refresh_token
 from cauce.api.routing import create_router
 from cauce.auth import phones, service
 from cauce.auth.identities import update_identity
@@ -37,14 +39,18 @@ async def sign_in(body: LoginBody, database: RequestDatabase) -> LoginResult:
 
 
 @router.post("/refresh")
-async def refresh_session(body: RefreshBody, database: RequestDatabase) -> RefreshResult:
+async def refresh_session(
+    body: RefreshBody, request: Request, database: RequestDatabase
+) -> RefreshResult:
+    admit_refresh_token(request, body.refresh_token)
     return await database.run_write_transaction(
         service.refresh_session, body.refresh_token, body.pin
     )
 
 
 @router.post("/logout", status_code=204)
-async def sign_out(body: LogoutBody, database: RequestDatabase) -> None:
+async def sign_out(body: LogoutBody, request: Request, database: RequestDatabase) -> None:
+    admit_refresh_token(request, body.refresh_token)
     await database.run_write_transaction(revoke_refresh_token, body.refresh_token)
 
 

@@ -19,6 +19,8 @@ from cauce.crypto import generate_id
 class DepositStatus(StrEnum):
     AVAILABLE = "available"
     COLLECTED = "collected"
+    # Never listed to the holder.
+    CANCELLED = "cancelled"
     # Never stored: derived from expires_at.
     EXPIRED = "expired"
 

@@ -30,7 +30,9 @@ _SELECT_OWNED = (
     .join_from(users, benefit_deposits, users.c.curp == _deposits.curp)
     .where(users.c.id == bindparam("user_id"))
 )
-_SELECT_NEWEST_FIRST = _SELECT_OWNED.order_by(_deposits.available_at.desc(), _deposits.id.desc())
+_SELECT_NEWEST_FIRST = _SELECT_OWNED.where(
+    _deposits.status != DepositStatus.CANCELLED.value
+).order_by(_deposits.available_at.desc(), _deposits.id.desc())
 _SELECT_UNCOLLECTED = _SELECT_OWNED.where(
     _deposits.status == DepositStatus.AVAILABLE.value,
     or_(_deposits.expires_at.is_(None), ~_IS_EXPIRED),
@@ -74,6 +76,8 @@ def collect_deposit(transaction: Transaction, account: LockedAccount, deposit_id
 def _require_collectable(transaction: Transaction, deposit: Deposit) -> None:
     if deposit.status == DepositStatus.COLLECTED:
         raise DomainError(ErrorCode.DEPOSIT_ALREADY_COLLECTED, "Deposit was already collected")
+    if deposit.status == DepositStatus.CANCELLED:
+        raise DomainError(ErrorCode.DEPOSIT_CANCELLED, "Deposit was cancelled by the operator")
     if deposit.status == DepositStatus.EXPIRED:
         raise DomainError(
             ErrorCode.DEPOSIT_EXPIRED, "Deposit has expired", {"expiresAt": deposit.expires_at}

@@ -3,10 +3,12 @@
 import typer
 
 from cauce.cli import (
+    audit,
     cases,
     catalog,
     database,
     deletions,
+    deposits,
     gift_codes,
     holders,
     imports,
@@ -22,21 +24,34 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 
-app.command("migrate")(database.migrate_schema)
-app.command("serve")(server.serve_api)
-app.command("import-roster")(imports.import_roster)
-app.command("import-deposits")(imports.import_deposits)
-app.command("import-catalog")(catalog.import_catalog)
-app.command("import-gift-codes")(gift_codes.import_gift_codes)
-app.command("issue-verification-code")(holders.issue_verification_code)
-app.command("freeze-account")(holders.freeze_account)
-app.command("unfreeze-account")(holders.unfreeze_account)
-app.command("list-cases")(cases.list_cases)
-app.command("resolve-case")(cases.resolve_case)
-app.command("list-deletions")(deletions.list_deletions)
-app.command("erase-account")(deletions.erase_account)
-app.command("create-partner")(partners.create_partner)
-app.command("list-unresolved")(unresolved.list_unresolved_movements)
-app.command("settle")(unresolved.settle_movement)
-app.command("reconcile")(database.reconcile_ledger)
+AUDITED_COMMANDS: dict[str, audit.Command] = {
+    "migrate": database.migrate_schema,
+    "serve": server.serve_api,
+    "import-roster": imports.import_roster,
+    "import-deposits": imports.import_deposits,
+    "cancel-deposit": deposits.cancel_deposit,
+    "import-catalog": catalog.import_catalog,
+    "import-gift-codes": gift_codes.import_gift_codes,
+    "issue-verification-code": holders.issue_verification_code,
+    "freeze-account": holders.freeze_account,
+    "unfreeze-account": holders.unfreeze_account,
+    "list-cases": cases.list_cases,
+    "resolve-case": cases.resolve_case,
+    "list-deletions": deletions.list_deletions,
+    "erase-account": deletions.erase_account,
+    "create-partner": partners.create_partner,
+    "list-partners": partners.list_partners,
+    "rotate-partner-key": partners.rotate_partner_key,
+    "revoke-partner-key": partners.revoke_partner_key,
+    "list-unresolved": unresolved.list_unresolved_movements,
+    "settle": unresolved.settle_movement,
+    "reconcile": database.reconcile_ledger,
+    "settlement-report": database.print_settlement_report,
+    "backup": database.back_up_database,
+    "list-audit-events": audit.list_audit_events,
+}
+
+for name, command in AUDITED_COMMANDS.items():
+    app.command(name)(audit.audit_command(name, command))
+# Opens no database.
 app.command("export-openapi")(server.export_openapi)

@@ -14,6 +14,8 @@ from cauce.database import Database
 from cauce.errors import CauceError
 from cauce.migrations.runner import open_database
 
+DAY_FORMATS = ["%Y-%m-%d"]
+
 
 def exit_with_error(message: str) -> NoReturn:
     typer.echo(f"Error: {message}", err=True)

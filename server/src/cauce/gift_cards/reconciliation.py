@@ -8,8 +8,8 @@ from cauce.ledger.models import MovementType, movements
 _CODE_CENTS = func.coalesce(gift_codes.c.denomination_cents, 0)
 
 GIFT_CARD_CHECKS: dict[str, Executable] = {
-    "movement {}: paid {} cents for a gift code worth {}": (
-        select(movements.c.id, movements.c.amount_cents, _CODE_CENTS)
+    "account {}: movement {} paid {} cents for a gift code worth {}": (
+        select(movements.c.account_id, movements.c.id, movements.c.amount_cents, _CODE_CENTS)
         .outerjoin(
             gift_codes,
             (gift_codes.c.movement_id == movements.c.id)

@@ -1,7 +1,8 @@
 """The roster: the people whom the institution has accepted or rejected."""
 
-from datetime import date
+from datetime import date, datetime
 
+from cauce.clock import PROGRAM_TIME_ZONE
 from cauce.deletion.erasure import clear_erased_roster_emails
 from cauce.imports.cells import parse_boolean, parse_curp_cell, parse_email_cell, parse_text
 from cauce.imports.columns import Column
@@ -54,9 +55,12 @@ def _build_full_name(values: Values) -> str:
 def _parse_birth_date(text: str, curp: str) -> date:
     century_start_year = 1900 if curp[CURP_CENTURY_INDEX].isdigit() else 2000
     try:
-        return parse_datetime(text, century_start_year).date()
+        birth_date = parse_datetime(text, century_start_year).date()
     except ValueError as error:
         raise ColumnError("birth_date", f"{quote_text(text)} {error}") from error
+    if birth_date > datetime.now(PROGRAM_TIME_ZONE).date():
+        raise ColumnError("birth_date", f"{quote_text(text)} is {birth_date}, in the future")
+    return birth_date
 
 
 def _build_roster_entry(values: Values) -> Record:

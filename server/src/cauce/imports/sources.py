@@ -11,13 +11,14 @@ from pathlib import Path
 from typing import Any
 
 import charset_normalizer
-import openpyxl
 
 from cauce.imports.errors import ImportFileError
+from cauce.imports.workbooks import load_workbook
 
 MAX_FILE_MEGABYTES = 300
-# openpyxl streams the rows but holds this part in memory, at about five times its size.
-MAX_SHARED_STRINGS_MEGABYTES = 60
+# Both allow for a roster that fills a sheet, which has 1,048,576 rows.
+MAX_UNCOMPRESSED_MEGABYTES = 800
+MAX_SHARED_STRINGS_MEGABYTES = 250
 HEADER_SEARCH_ROW_COUNT = 50
 # In order of precedence: any UTF-8 text also decodes as Windows-1252, to the wrong characters.
 ENCODINGS = ["utf_16", "utf_8", "cp1252"]
@@ -131,7 +132,7 @@ def _check_workbook_size(path: Path) -> None:
         members = archive.infolist()
     total_size = sum(member.file_size for member in members)
     text_size = sum(member.file_size for member in members if "sharedStrings" in member.filename)
-    _check_size("the uncompressed workbook", total_size, MAX_FILE_MEGABYTES)
+    _check_size("the uncompressed workbook", total_size, MAX_UNCOMPRESSED_MEGABYTES)
     _check_size("the text of the workbook", text_size, MAX_SHARED_STRINGS_MEGABYTES)
 
 
@@ -141,7 +142,7 @@ def _open_worksheets(path: Path) -> Iterator[list[Table]]:
     with path.open("rb") as file:
         with _translate_workbook_errors():
             _check_workbook_size(path)
-            workbook = openpyxl.load_workbook(file, read_only=True, data_only=True)
+            workbook = load_workbook(file)
         with closing(workbook):
             yield [
                 _open_worksheet(worksheet)

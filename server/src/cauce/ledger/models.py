@@ -10,6 +10,7 @@ from sqlalchemy import (
     String,
     Table,
     Text,
+    text,
 )
 
 from cauce.columns import ENUM_TYPE, ID_TYPE, UtcDateTime, metadata
@@ -97,6 +98,12 @@ ledger_entries = Table(
     Column("created_at", UtcDateTime, nullable=False),
     CheckConstraint("amount_cents <> 0", name="amount_not_zero"),
     CheckConstraint("(account_id IS NULL) <> (external_account IS NULL)", name="one_account"),
+    Index(
+        None,
+        "created_at",
+        sqlite_where=text("external_account IS NOT NULL"),
+        postgresql_where=text("external_account IS NOT NULL"),
+    ),
 )
 
 # One row per pending movement. Capture and release delete it and record the outcome there.

@@ -1,6 +1,7 @@
 """Imports every module that defines a table, so that `metadata` is complete."""
 
 import cauce.attempts
+import cauce.audit
 import cauce.auth.models
 import cauce.benefits.models
 import cauce.bills.models

@@ -18,7 +18,11 @@ partners = Table(
     Column("id", ID_TYPE, primary_key=True),
     Column("type", ENUM_TYPE, nullable=False),
     Column("name", Text, nullable=False),
-    Column("api_key_hash", LargeBinary, nullable=False, unique=True),
+    # NULL while the partner is revoked.
+    Column("api_key_hash", LargeBinary, unique=True),
+    # The key before a rotation, accepted while the partner's systems switch over.
+    Column("previous_key_hash", LargeBinary, unique=True),
+    Column("previous_key_expires_at", UtcDateTime),
     Column("created_at", UtcDateTime, nullable=False),
     UniqueConstraint("type", "name"),
 )

@@ -18,9 +18,17 @@ MAX_NAME_LENGTH = 80
 UNKNOWN_CODE_LIMIT = AttemptLimit("unknown_code", max_count=60, window=timedelta(minutes=1))
 
 _SELECT_BY_API_KEY = select(partners.c.id, partners.c.type).where(
-    partners.c.api_key_hash == bindparam("api_key_hash")
+    (partners.c.api_key_hash == bindparam("api_key_hash"))
+    | (
+        (partners.c.previous_key_hash == bindparam("api_key_hash"))
+        & (partners.c.previous_key_expires_at > bindparam("now"))
+    )
 )
-_SELECT_CHAINS = select(merchant_chains, partners.c.name).join_from(merchant_chains, partners)
+_SELECT_CHAINS = (
+    select(merchant_chains, partners.c.name)
+    .join_from(merchant_chains, partners)
+    .where(partners.c.api_key_hash.is_not(None))
+)
 _SELECT_ALL_CHAINS = _SELECT_CHAINS.order_by(partners.c.name)
 _SELECT_CHAIN = _SELECT_CHAINS.where(merchant_chains.c.id == bindparam("chain_id"))
 
@@ -69,7 +77,8 @@ def create_partner(
 
 
 def authenticate_partner(transaction: Transaction, api_key: str) -> AuthenticatedPartner:
-    row = transaction.execute(_SELECT_BY_API_KEY, {"api_key_hash": hash_token(api_key)}).first()
+    parameters = {"api_key_hash": hash_token(api_key), "now": transaction.now}
+    row = transaction.execute(_SELECT_BY_API_KEY, parameters).first()
     if row is None:
         raise DomainError(ErrorCode.INVALID_TOKEN, "Bearer token is unknown or expired")
     return AuthenticatedPartner(row.id, PartnerType(row.type))
