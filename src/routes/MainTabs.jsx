@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useMoneyRequestOutcome } from '../hooks/useMoneyRequestOutcome';
+import { useLanguageSync } from '../i18n/useLanguageSync';
 import { usePushNotifications } from '../push/usePushNotifications';
 import CardScreen from '../screens/card/CardScreen';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -20,6 +21,7 @@ const MainTabs = () => {
   useMoneyRequestOutcome();
   usePushNotifications();
   usePresencePublisher();
+  useLanguageSync();
 
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>

@@ -5,11 +5,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const initialState = {
   status: 'restoring',
-  /** `{ refreshToken, user, isBiometricsEnabled }`, kept in the keychain. */
+  /** `{ refreshToken, user, isBiometricsEnabled, unsentLanguage }`, kept in the keychain. */
   credentials: null,
   /** Held in memory only, and discarded on lock. */
   accessToken: null,
   endReason: null,
+  /** Fills Sign in after a recovery that ended this phone's session. */
+  recoveredUsername: undefined,
 };
 
 export const sessionSlice = createSlice({
@@ -38,6 +40,14 @@ export const sessionSlice = createSlice({
         state.credentials.isBiometricsEnabled = isEnabled;
       }
     },
+    unsentLanguageChanged: (state, { payload: language }) => {
+      if (state.credentials) {
+        state.credentials.unsentLanguage = language;
+      }
+    },
+    usernameRecovered: (state, { payload: username }) => {
+      state.recoveredUsername = username;
+    },
     sessionUnlocked: state => {
       if (state.credentials) {
         state.status = 'unlocked';
@@ -59,9 +69,11 @@ export const sessionSlice = createSlice({
     selectHasUnverifiedEmail: ({ credentials }) =>
       Boolean(credentials?.user.email) &&
       credentials.user.email !== credentials.user.verifiedEmail,
+    selectRecoveredUsername: state => state.recoveredUsername,
     selectRefreshToken: state => state.credentials?.refreshToken,
     selectSessionEndReason: state => state.endReason,
     selectSessionStatus: state => state.status,
+    selectUnsentLanguage: state => state.credentials?.unsentLanguage,
     selectUser: state => state.credentials?.user,
   },
 });
@@ -74,14 +86,18 @@ export const {
   sessionUnlocked,
   signedIn,
   stateRestored,
+  unsentLanguageChanged,
+  usernameRecovered,
   userUpdated,
 } = sessionSlice.actions;
 export const {
   selectAccessToken,
   selectCredentials,
   selectHasUnverifiedEmail,
+  selectRecoveredUsername,
   selectRefreshToken,
   selectSessionEndReason,
   selectSessionStatus,
+  selectUnsentLanguage,
   selectUser,
 } = sessionSlice.selectors;

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { useSetLanguageMutation } from '../../api/authApi';
 import BottomSheet from '../../components/BottomSheet';
 import RadioCard from '../../components/RadioCard';
 import SectionTitle from '../../components/SectionTitle';
 import { getApiLanguage } from '../../i18n/createI18n';
 import { languageChanged } from '../../store/preferencesSlice';
+import { unsentLanguageChanged } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
 
 /** Untranslated, so that a holder can find theirs from any other language. */
@@ -16,13 +16,11 @@ export const LANGUAGE_NAMES = { 'es-MX': 'Español', en: 'English' };
 const LanguageSheet = ({ onClose }) => {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const [setAccountLanguage] = useSetLanguageMutation();
   const title = t('profile.languageTitle');
 
   const handleSelect = language => {
     dispatch(languageChanged(language));
-    // Only e-mails depend on this call, so the choice also works offline.
-    setAccountLanguage({ language: getApiLanguage({ language }) });
+    dispatch(unsentLanguageChanged(getApiLanguage({ language })));
     onClose();
   };
 
