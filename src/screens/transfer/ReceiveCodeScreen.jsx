@@ -6,19 +6,21 @@ import { useGetReceiveCodeQuery } from '../../api/transfersApi';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import CountdownPill from '../../components/CountdownPill';
 import LoadingScreen from '../../components/LoadingScreen';
 import Notice from '../../components/Notice';
 import OfflineNotice from '../../components/OfflineNotice';
 import QrCode from '../../components/QrCode';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { usePolling } from '../../hooks/usePolling';
 import { useIsExpired } from '../../hooks/useServerClock';
 import { spacing } from '../../theme';
 import NotificationPermissionNotice from '../notifications/NotificationPermissionNotice';
 import { useIncomingTransfer } from './useIncomingTransfer';
 
-const SKELETON_BLOCK_HEIGHTS = [380, 72];
+const SKELETON_BLOCK_HEIGHTS = [340, 72];
+// A token lasts 10 minutes, so a sender has at least 8 from the scan to the PIN.
+const RENEWAL_INTERVAL_MS = 120000;
 
 const ReceiveCodeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -27,6 +29,8 @@ const ReceiveCodeScreen = ({ navigation }) => {
   const movementId = useIncomingTransfer({ isWaiting: true })?.values
     .movementId;
   const header = <ScreenHeader title={t('receive.header')} />;
+
+  usePolling(refetch, { intervalMs: RENEWAL_INTERVAL_MS, isEnabled: true });
 
   useEffect(() => {
     if (isExpired) {
@@ -60,18 +64,17 @@ const ReceiveCodeScreen = ({ navigation }) => {
     >
       <OfflineNotice message={t('receive.offline')} />
       <Card style={styles.card}>
+        <QrCode
+          errorCorrectionLevel="L"
+          label={t('receive.qrLabel')}
+          value={code.recipientToken}
+        />
         <AppText align="center" color="textSecondary" variant="bodySmall">
           {t('receive.aliasLabel')}
         </AppText>
         <AppText align="center" testID="own-alias" variant="title">
           {code.alias}
         </AppText>
-        <QrCode
-          errorCorrectionLevel="L"
-          label={t('receive.qrLabel')}
-          value={code.recipientToken}
-        />
-        <CountdownPill deadline={code.expiresAt} />
       </Card>
       <Notice icon="shield" message={t('receive.explanation')} tone="navy" />
       <NotificationPermissionNotice />
