@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
+import { sendMoneyCall } from './moneyTransport';
 import { sendAuthenticatedRequest, sendRequest } from './transport';
 
 /** The cached data that any money operation makes stale. */
@@ -10,10 +11,14 @@ export const MONEY_TAGS = ['Home', 'Movements'];
  * `isAnonymous: true` if it needs no session.
  */
 export const api = createApi({
-  baseQuery: ({ isAnonymous, ...request }, { dispatch }) =>
-    dispatch(
+  baseQuery: ({ isAnonymous, isMoneyCall, ...request }, { dispatch }) => {
+    if (isMoneyCall) {
+      return dispatch(sendMoneyCall(request));
+    }
+    return dispatch(
       isAnonymous ? sendRequest(request) : sendAuthenticatedRequest(request),
-    ),
+    );
+  },
   tagTypes: MONEY_TAGS,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
@@ -39,6 +44,7 @@ export const createMoneyCall = (url, { idempotencyKey, ...data }) => ({
   method: 'POST',
   url,
   headers: { 'Idempotency-Key': idempotencyKey },
+  isMoneyCall: true,
   data,
 });
 

@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
   renderSignedIn,
-  submitSignIn,
+  typeText,
 } from '../../test/renderApp';
 
 it('leaves no request to resolve after the fifth wrong PIN', async () => {
@@ -23,7 +23,9 @@ it('leaves no request to resolve after the fifth wrong PIN', async () => {
   await pressButton('Continuar');
   await enterPin('000000');
 
-  await submitSignIn();
+  typeText('Usuario', 'rosa4821');
+  typeText('Contraseña', 'Cauce2468');
+  await pressButton('Entrar');
   await enterPin();
 
   expect(screen.getByText('Saldo disponible')).toBeOnTheScreen();

@@ -8,11 +8,13 @@ import {
   moneyResponseLost,
   selectMoneyRequest,
 } from './moneyRequestSlice';
+import {
+  eraseUnresolvedRequest,
+  writeUnresolvedRequest,
+} from './moneyRequestStorage';
 import { selectUser } from './sessionSlice';
 
 const CANCEL_AFTER_MS = 30000;
-
-const getStorageKey = userId => `moneyRequest.${userId}`;
 
 const isCurrentRequest = (state, idempotencyKey) =>
   selectMoneyRequest(state)?.idempotencyKey === idempotencyKey;
@@ -23,20 +25,13 @@ const getOutcome = response =>
     ? { movementId: response.movementId }
     : { movementId: response.id, movement: response };
 
-// If this write fails, the next start shows the request's outcome again.
-const eraseRequest = (storage, storageKey) =>
-  storage.cache.write(storageKey, null).catch(() => {});
-
-export const readUnresolvedRequest = (storage, userId) =>
-  storage.cache.read(getStorageKey(userId));
-
 /** Forgets the request, once the holder has been shown its outcome. */
 export const finishMoneyRequest =
   () =>
   (dispatch, getState, { storage }) => {
     dispatch(moneyRequestFinished());
     dispatch(api.util.invalidateTags(MONEY_TAGS));
-    eraseRequest(storage, getStorageKey(selectUser(getState()).id));
+    eraseUnresolvedRequest(storage, selectUser(getState()).id);
   };
 
 /**
@@ -55,10 +50,9 @@ export const sendMoneyRequest =
     }
     const idempotencyKey = adapters.randomIds.createUuid();
     const request = { idempotencyKey, sentAt: Date.now() };
-    const storageKey = getStorageKey(selectUser(getState()).id);
     dispatch(moneyRequestStarted(request));
     try {
-      await storage.cache.write(storageKey, request);
+      await writeUnresolvedRequest(storage, selectUser(getState()).id, request);
     } catch {
       dispatch(moneyRequestFinished());
       return { error: createAppError('storage_unavailable') };
@@ -67,12 +61,8 @@ export const sendMoneyRequest =
     const { data, error } = await dispatch(
       endpoint.initiate({ ...body, idempotencyKey }, { track: false }),
     );
+    // After a sign-out the stored key is resolved at this holder's next sign-in.
     if (!isCurrentRequest(getState(), idempotencyKey)) {
-      // The session has ended, perhaps by this very refusal. Any other outcome
-      // is resolved from the stored key at this holder's next sign-in.
-      if (error && isRefusal(error)) {
-        eraseRequest(storage, storageKey);
-      }
       return {};
     }
     if (!error) {

@@ -1,9 +1,9 @@
 import { authApi } from '../api/authApi';
-import { createAppError, isRefusal } from '../api/errors';
+import { createAppError, isRefusal, isThrottled } from '../api/errors';
 import { renewAccessToken } from '../api/transport';
 import { MAX_PIN_FAILURES } from '../utils/pin';
 import { selectIsOffline } from './connectionSlice';
-import { readUnresolvedRequest } from './moneyRequests';
+import { readUnresolvedRequest } from './moneyRequestStorage';
 import { readPersistedItems } from './persistence';
 import {
   erasePinCopy,
@@ -151,7 +151,8 @@ export const unlockSession =
     }
     const isWrongPin =
       error.code === 'invalid_pin' ||
-      (record.pin !== null && !isRefusal(error));
+      // Unchecked by the server, a guess still counts against the stored copy.
+      (record.pin !== null && (isThrottled(error) || !isRefusal(error)));
     if (!isWrongPin) {
       await writePinRecord(storage, record);
       return { error };

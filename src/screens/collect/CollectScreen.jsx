@@ -18,7 +18,11 @@ import { spacing } from '../../theme';
 import { getDeadlineDay } from '../../utils/deposits';
 import { formatMoney } from '../../utils/money';
 
-const FINAL_REFUSALS = ['deposit_already_collected', 'deposit_expired'];
+const FINAL_REFUSALS = [
+  'deposit_already_collected',
+  'deposit_cancelled',
+  'deposit_expired',
+];
 
 const CollectScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
