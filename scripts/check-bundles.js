@@ -74,7 +74,16 @@ const checkBuildVariables = (platform, bundlePath) => {
 const compileBytecode = (bundlePath, bytecodePath) =>
   execFileSync(
     require.resolve(`hermes-compiler/hermesc/${HERMESC_BY_OS[os.platform()]}`),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    // As in both release builds, debug information goes into a source map.
+    [
+      '-O',
+      '-output-source-map',
+      '-w',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     { stdio: 'inherit' },
   );
 

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import IconTile from '../../components/IconTile';
+import Icon from '../../components/Icon';
+import { colors } from '../../theme';
 
 const SIZE = 132;
 const STROKE_WIDTH = 22;
@@ -40,7 +41,7 @@ const SpendingChart = ({ spending }) => {
       <Svg height={SIZE} style={StyleSheet.absoluteFill} width={SIZE}>
         {spending.map(renderArc)}
       </Svg>
-      <IconTile icon="arrow-up-right" isRound size={52} tone="neutral" />
+      <Icon color={colors.textSecondary} name="dollar-sign" size={30} />
     </View>
   );
 };
