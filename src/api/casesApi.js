@@ -4,10 +4,21 @@ export const casesApi = api
   .enhanceEndpoints({ addTagTypes: ['Cases'] })
   .injectEndpoints({
     endpoints: build => ({
-      getCases: build.query({
-        query: () => ({ url: '/cases' }),
-        transformResponse: ({ items }) => items,
+      getCases: build.infiniteQuery({
+        infiniteQueryOptions: {
+          initialPageParam: '',
+          getNextPageParam: ({ nextCursor }) => nextCursor,
+        },
+        query: ({ pageParam: cursor }) => ({
+          url: '/cases',
+          params: { cursor: cursor || undefined },
+        }),
         providesTags: ['Cases'],
+      }),
+      findOpenCase: build.query({
+        query: movementId => ({ url: '/cases', params: { movementId } }),
+        transformResponse: ({ items }) =>
+          items.find(({ status }) => status === 'open') ?? null,
       }),
       getCase: build.query({
         query: caseId => ({ url: `/cases/${caseId}` }),
@@ -19,5 +30,9 @@ export const casesApi = api
     }),
   });
 
-export const { useGetCaseQuery, useGetCasesQuery, useOpenCaseMutation } =
-  casesApi;
+export const {
+  useFindOpenCaseQuery,
+  useGetCaseQuery,
+  useGetCasesInfiniteQuery,
+  useOpenCaseMutation,
+} = casesApi;

@@ -3,14 +3,14 @@ from functools import partial
 
 import pytest
 
-from cauce.disputes.service import MAX_OPEN_CASE_COUNT
+from cauce.disputes.service import MAX_OPEN_CASE_COUNT, PAGE_SIZE
 from tests.support.cases import answer_case, create_case, create_debit, open_case
 from tests.support.clients import call_concurrently, get_refusal, get_result
 from tests.support.factories import create_holder, freeze_account
 
 
-def list_case_ids(holder):
-    return [case["id"] for case in get_result(holder.get("/cases"))["items"]]
+def list_case_ids(holder, **filters):
+    return [case["id"] for case in get_result(holder.get("/cases", **filters))["items"]]
 
 
 def test_new_case_is_open_and_has_a_folio(holder):
@@ -29,6 +29,25 @@ def test_cases_are_listed_newest_first(holder, clock):
     second_case = create_case(holder)
 
     assert list_case_ids(holder) == [second_case["id"], first_case["id"]]
+
+
+def test_cursor_continues_after_a_full_page(server, holder):
+    oldest_case = create_case(holder, 100)
+    answer_case(server, oldest_case["folio"])
+    for _ in range(PAGE_SIZE):
+        create_case(holder, 100)
+
+    first_page = get_result(holder.get("/cases"))
+
+    assert len(first_page["items"]) == PAGE_SIZE
+    assert list_case_ids(holder, cursor=first_page["nextCursor"]) == [oldest_case["id"]]
+
+
+def test_list_is_filtered_by_movement(holder):
+    case = create_case(holder)
+    create_case(holder)
+
+    assert list_case_ids(holder, movementId=case["movement"]["id"]) == [case["id"]]
 
 
 def test_list_omits_another_holders_cases(server, holder):

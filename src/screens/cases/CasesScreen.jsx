@@ -1,61 +1,54 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { useGetCasesQuery } from '../../api/casesApi';
+import { useGetCasesInfiniteQuery } from '../../api/casesApi';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import ListGroup from '../../components/ListGroup';
-import LoadingScreen from '../../components/LoadingScreen';
 import Notice from '../../components/Notice';
-import OfflineNotice from '../../components/OfflineNotice';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import PagedListScreen from '../../components/PagedListScreen';
+import { spacing } from '../../theme';
 import CaseRow from './CaseRow';
+
+const renderRow = ({ item }) => (
+  <ListGroup style={styles.row}>
+    <CaseRow summary={item} />
+  </ListGroup>
+);
+const getRowKey = ({ id }) => id;
 
 const CasesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { data: cases, error, refetch } = useGetCasesQuery();
-  const header = <ScreenHeader title={t('cases.title')} />;
+  const query = useGetCasesInfiniteQuery();
 
-  if (!cases) {
-    return (
-      <LoadingScreen
-        error={error}
-        errorTitle={t('cases.listFailed')}
-        header={header}
-        onRetry={refetch}
-        rowCount={3}
-      />
-    );
-  }
-  if (cases.length === 0) {
-    return (
-      <Screen header={header} isCentered onRefresh={refetch}>
-        <EmptyState
-          action={
-            <Button
-              label={t('cases.showMovements')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Movements' })}
-              variant="outline"
-            />
-          }
-          icon="flag"
-          message={t('cases.howToReport')}
-          title={t('cases.emptyTitle')}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Screen header={header} onRefresh={refetch}>
-      <OfflineNotice message={t('receipt.offline')} />
-      <ListGroup>
-        {cases.map(summary => (
-          <CaseRow key={summary.id} summary={summary} />
-        ))}
-      </ListGroup>
-      <Notice message={t('cases.howToReport')} />
-    </Screen>
+    <PagedListScreen
+      emptyState={{
+        action: (
+          <Button
+            label={t('cases.showMovements')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Movements' })}
+            variant="outline"
+          />
+        ),
+        icon: 'flag',
+        title: t('cases.emptyTitle'),
+        message: t('cases.howToReport'),
+      }}
+      errorTitle={t('cases.listFailed')}
+      keyExtractor={getRowKey}
+      ListHeaderComponent={<Notice message={t('cases.howToReport')} />}
+      ListHeaderComponentStyle={styles.header}
+      query={query}
+      renderItem={renderRow}
+      rows={query.data?.pages.flatMap(({ items }) => items)}
+      title={t('cases.title')}
+    />
   );
 };
 
 export default CasesScreen;
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  row: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

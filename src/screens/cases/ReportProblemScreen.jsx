@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetCasesQuery } from '../../api/casesApi';
+import { useFindOpenCaseQuery } from '../../api/casesApi';
 import EmptyState from '../../components/EmptyState';
 import ListGroup from '../../components/ListGroup';
 import LoadingScreen from '../../components/LoadingScreen';
@@ -16,25 +16,20 @@ const SKELETON_BLOCK_HEIGHTS = [66, 52, 52, 52, 52, 96];
 const ReportProblemScreen = ({ route }) => {
   const { t } = useTranslation();
   const { movement } = route.params;
-  const { data: cases = [], isFetching } = useGetCasesQuery();
+  const { data, isFetching } = useFindOpenCaseQuery(movement.id);
   // Decided once, so that a later fetch cannot unmount a typed note.
-  const [openCases, setOpenCases] = useState(null);
-  if (!openCases && !isFetching) {
-    setOpenCases(
-      cases.filter(
-        ({ movementId, status }) =>
-          movementId === movement.id && status === 'open',
-      ),
-    );
+  const [openCase, setOpenCase] = useState();
+  if (openCase === undefined && !isFetching) {
+    setOpenCase(data ?? null);
   }
   const header = <ScreenHeader title={t('cases.report')} />;
 
-  if (!openCases) {
+  if (openCase === undefined) {
     return (
       <LoadingScreen blockHeights={SKELETON_BLOCK_HEIGHTS} header={header} />
     );
   }
-  if (openCases.length === 0) {
+  if (openCase === null) {
     return <ReportForm header={header} movement={movement} />;
   }
   return (
@@ -45,7 +40,7 @@ const ReportProblemScreen = ({ route }) => {
         title={t('cases.alreadyOpenTitle')}
       />
       <ListGroup>
-        <CaseRow summary={openCases[0]} />
+        <CaseRow summary={openCase} />
       </ListGroup>
     </Screen>
   );

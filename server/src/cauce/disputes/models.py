@@ -37,6 +37,6 @@ dispute_cases = Table(
     Column("refund_movement_id", ID_TYPE, ForeignKey("movements.id")),
     Column("created_at", UtcDateTime, nullable=False),
     Column("resolved_at", UtcDateTime),
-    Index(None, "user_id", "status"),
+    Index(None, "user_id", "id"),
     Index(None, "status", "created_at"),
 )

@@ -1,7 +1,11 @@
+from typing import Annotated
+
+from fastapi import Query
+
 from cauce.api.callers import Holder
 from cauce.api.routing import create_router
 from cauce.disputes import service
-from cauce.disputes.schemas import Case, CaseBody, CaseList
+from cauce.disputes.schemas import Case, CaseBody, CaseFilter, CasePage
 from cauce.schemas import ResourceId
 
 router = create_router("disputes")
@@ -13,8 +17,8 @@ async def open_case(body: CaseBody, holder: Holder) -> Case:
 
 
 @router.get("/cases")
-async def list_cases(holder: Holder) -> CaseList:
-    return await holder.run_read(service.list_cases)
+async def list_cases(filters: Annotated[CaseFilter, Query()], holder: Holder) -> CasePage:
+    return await holder.run_read(service.list_cases, filters)
 
 
 @router.get("/cases/{case_id}")

@@ -26,13 +26,18 @@ class CaseSummary(ApiModel):
     folio: str
     reason: CaseReason
     status: CaseStatus
-    movement_id: str
     counterparty: str
     created_at: datetime
 
 
-class CaseList(ApiModel):
+class CaseFilter(ApiModel):
+    cursor: ResourceId | None = None
+    movement_id: ResourceId | None = None
+
+
+class CasePage(ApiModel):
     items: list[CaseSummary]
+    next_cursor: str | None
 
 
 class Case(ApiModel):

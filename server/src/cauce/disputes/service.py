@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, func, select
 from cauce.crypto import generate_id
 from cauce.database import Transaction
 from cauce.disputes.models import CaseStatus, dispute_cases
-from cauce.disputes.schemas import Case, CaseBody, CaseList, CaseSummary
+from cauce.disputes.schemas import Case, CaseBody, CaseFilter, CasePage, CaseSummary
 from cauce.errors import DomainError, ErrorCode
 from cauce.folios import insert_with_folio
 from cauce.ledger.accounts import lock_account
@@ -14,6 +14,7 @@ from cauce.ledger.models import movements
 
 FOLIO_PREFIX = "R-"
 MAX_OPEN_CASE_COUNT = 20
+PAGE_SIZE = 20
 
 _cases = dispute_cases.c
 _IS_OWNED = _cases.user_id == bindparam("user_id")
@@ -29,13 +30,13 @@ _SELECT_SUMMARIES = (
         _cases.folio,
         _cases.reason,
         _cases.status,
-        _cases.movement_id,
         movements.c.counterparty,
         _cases.created_at,
     )
     .join_from(dispute_cases, movements, movements.c.id == _cases.movement_id)
     .where(_IS_OWNED)
-    .order_by(_cases.created_at.desc(), _cases.id.desc())
+    .order_by(_cases.id.desc())
+    .limit(PAGE_SIZE + 1)
 )
 
 
@@ -83,9 +84,15 @@ def get_case(transaction: Transaction, user_id: str, case_id: str) -> Case:
     )
 
 
-def list_cases(transaction: Transaction, user_id: str) -> CaseList:
-    items = transaction.fetch_models(CaseSummary, _SELECT_SUMMARIES, {"user_id": user_id})
-    return CaseList(items=items)
+def list_cases(transaction: Transaction, user_id: str, filters: CaseFilter) -> CasePage:
+    statement = _SELECT_SUMMARIES
+    if filters.cursor:
+        statement = statement.where(_cases.id < filters.cursor)
+    if filters.movement_id:
+        statement = statement.where(_cases.movement_id == filters.movement_id)
+    items = transaction.fetch_models(CaseSummary, statement, {"user_id": user_id})
+    next_cursor = items[PAGE_SIZE - 1].id if len(items) > PAGE_SIZE else None
+    return CasePage(items=items[:PAGE_SIZE], next_cursor=next_cursor)
 
 
 def count_open_cases(transaction: Transaction, user_id: str) -> int:
