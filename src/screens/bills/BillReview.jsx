@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { billsApi } from '../../api/billsApi';
 import { createAppError } from '../../api/errors';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
+import GoHomeButton from '../../components/GoHomeButton';
 import OfflineNotice from '../../components/OfflineNotice';
 import PinSheet from '../../components/PinSheet';
 import RefusalNotice from '../../components/RefusalNotice';
@@ -17,7 +17,6 @@ import SaveReferenceRow from './SaveReferenceRow';
 
 const BillReview = ({ due, header, isUpdating }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const availableCents = useAvailableCents();
   const debit = useDebit(billsApi.endpoints.payBill);
   const { amountCents, biller, feeCents, recentPayment, reference } = due;
@@ -51,7 +50,7 @@ const BillReview = ({ due, header, isUpdating }) => {
       variant={recentPayment ? 'outline' : 'primary'}
     />
   ) : (
-    <Button label={t('common.goHome')} onPress={() => navigation.popToTop()} />
+    <GoHomeButton />
   );
 
   return (

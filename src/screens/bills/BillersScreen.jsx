@@ -5,8 +5,8 @@ import {
   useGetBillersQuery,
   useGetSavedReferencesQuery,
 } from '../../api/billsApi';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import GoHomeButton from '../../components/GoHomeButton';
 import LoadingScreen from '../../components/LoadingScreen';
 import OfflineNotice from '../../components/OfflineNotice';
 import Screen from '../../components/Screen';
@@ -20,7 +20,7 @@ import ScanBillCard from './ScanBillCard';
 
 const SKELETON_BLOCK_HEIGHTS = [52, 80];
 
-const BillersScreen = ({ navigation }) => {
+const BillersScreen = () => {
   const { t } = useTranslation();
   const billers = useGetBillersQuery();
   const saved = useGetSavedReferencesQuery();
@@ -46,13 +46,7 @@ const BillersScreen = ({ navigation }) => {
     return (
       <Screen header={header} isCentered onRefresh={handleRefresh}>
         <EmptyState
-          action={
-            <Button
-              label={t('common.goHome')}
-              onPress={() => navigation.popToTop()}
-              variant="outline"
-            />
-          }
+          action={<GoHomeButton variant="outline" />}
           icon="zap-off"
           message={t('errors.bills_unavailable')}
           title={t('bills.unavailableTitle')}

@@ -1,26 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import GoHomeButton from '../../components/GoHomeButton';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
 /** A refusal or a cancellation that arrived when its form was no longer open. */
-const FailedRequestScreen = ({ navigation, route }) => {
+const FailedRequestScreen = ({ route }) => {
   const { t } = useTranslation();
   const message = useErrorMessage(route.params.error);
   useAnnouncement(`${t('moneyRequest.failedTitle')}. ${message}`);
 
   return (
     <Screen
-      footer={
-        <Button
-          label={t('common.goHome')}
-          onPress={() => navigation.popToTop()}
-        />
-      }
+      footer={<GoHomeButton />}
       header={<ScreenHeader title={t('moneyRequest.failedHeader')} />}
       isCentered
     >

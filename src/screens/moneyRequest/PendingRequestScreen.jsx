@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import BusyNotice from '../../components/BusyNotice';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import GoHomeButton from '../../components/GoHomeButton';
 import Notice from '../../components/Notice';
 import OfflineNotice from '../../components/OfflineNotice';
 import Screen from '../../components/Screen';
@@ -12,19 +12,13 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme';
 
 /** Shown until useMoneyRequestOutcome learns the outcome and replaces it. */
-const PendingRequestScreen = ({ navigation }) => {
+const PendingRequestScreen = () => {
   const { t } = useTranslation();
   useAnnouncement(t('moneyRequest.pendingTitle'));
 
   return (
     <Screen
-      footer={
-        <Button
-          label={t('common.goHome')}
-          onPress={() => navigation.popToTop()}
-          variant="outline"
-        />
-      }
+      footer={<GoHomeButton variant="outline" />}
       header={<ScreenHeader title={t('moneyRequest.pendingHeader')} />}
       isCentered
     >

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
+import GoHomeButton from '../../components/GoHomeButton';
 import LoadingScreen from '../../components/LoadingScreen';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -19,7 +19,7 @@ import { useInbox } from './useInbox';
 const renderRow = ({ item }) => <NotificationRow {...item} />;
 const getRowKey = ({ notification }) => String(notification.sequence);
 
-const NotificationsScreen = ({ navigation }) => {
+const NotificationsScreen = () => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { error, isLoadingMore, loadNextPage, refetch, rows } = useInbox();
@@ -44,13 +44,7 @@ const NotificationsScreen = ({ navigation }) => {
         keyExtractor={getRowKey}
         ListEmptyComponent={
           <EmptyState
-            action={
-              <Button
-                label={t('common.goHome')}
-                onPress={() => navigation.goBack()}
-                variant="outline"
-              />
-            }
+            action={<GoHomeButton variant="outline" />}
             icon="bell"
             message={t('notifications.emptyMessage')}
             title={t('notifications.emptyTitle')}
