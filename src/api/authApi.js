@@ -5,7 +5,12 @@ export const authApi = api
   .injectEndpoints({
     endpoints: build => ({
       login: build.mutation({ query: createAnonymousPost('/login') }),
-      logout: build.mutation({ query: createAnonymousPost('/logout') }),
+      logout: build.mutation({
+        query: data => ({
+          ...createAnonymousPost('/logout')(data),
+          isDeferrable: true,
+        }),
+      }),
       setPin: build.mutation({
         query: data => ({ method: 'PUT', url: '/me/pin', data }),
       }),

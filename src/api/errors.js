@@ -9,5 +9,10 @@
 /** @returns {ApiError} */
 export const createAppError = (code, details = {}) => ({ code, details });
 
+/** True if the request was turned away without being looked at. */
+export const isThrottled = error =>
+  error.code === 'server_busy' || error.code === 'rate_limited';
+
 /** True if the server certainly did not perform the request. */
-export const isRefusal = error => error.status >= 400 && error.status < 500;
+export const isRefusal = error =>
+  isThrottled(error) || (error.status >= 400 && error.status < 500);

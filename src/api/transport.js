@@ -5,11 +5,13 @@ import {
   selectRefreshToken,
   sessionEnded,
 } from '../store/sessionSlice';
+import { getBackoffMs, updateBackoff } from './backoff';
 import { createAppError } from './errors';
 
 /** @typedef {{data?: any, error?: import('./errors').ApiError, meta?: {serverTimeMs: number}}} ApiResult */
 
 const DISCARDED_RESULT = { error: createAppError('request_discarded') };
+const BUSY_RESULT = { error: createAppError('server_busy') };
 
 const getSessionEndReason = error => {
   if (error?.code === 'session_ended') {
@@ -22,13 +24,25 @@ const getSessionEndReason = error => {
 
 /**
  * Sends an axios request and records reachability and the server's clock.
+ * During a backoff a read waits, which slows every poll. A write is refused
+ * unless `isDeferrable`, since it could act when the holder no longer expects it.
  *
  * @returns {(dispatch: Function) => Promise<ApiResult>}
  */
 export const sendRequest =
   request =>
-  async (dispatch, _getState, { httpClient }) => {
+  async (dispatch, getState, { httpClient }) => {
+    const backoffMs = getBackoffMs(getState());
+    if (backoffMs > 0) {
+      if ((request.method ?? 'GET') !== 'GET' && !request.isDeferrable) {
+        return BUSY_RESULT;
+      }
+      await new Promise(resolve => setTimeout(resolve, backoffMs));
+    }
     const response = await httpClient.request(request).catch(() => null);
+    if (response) {
+      dispatch(updateBackoff(response));
+    }
     // A carrier's top-up page or a proxy's error page lacks this header.
     const serverTimeMs = Number(response?.headers['x-server-time']);
     if (!serverTimeMs) {

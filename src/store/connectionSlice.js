@@ -12,6 +12,8 @@ export const connectionSlice = createSlice({
     isNetworkConnected: true,
     isApiReachable: true,
     clockOffsetMs: 0,
+    // Set from a 503 response until the server answers again after that time.
+    retryAtMs: null,
   },
   reducers: {
     appActivityChanged: (state, { payload: isAppActive }) => {
@@ -30,6 +32,12 @@ export const connectionSlice = createSlice({
         state.clockOffsetMs = clockOffsetMs;
       }
     },
+    apiSaturated: (state, { payload: retryAtMs }) => {
+      state.retryAtMs = retryAtMs;
+    },
+    apiRecovered: state => {
+      state.retryAtMs = null;
+    },
     apiUnreachable: state => {
       state.isApiReachable = false;
     },
@@ -45,11 +53,14 @@ export const connectionSlice = createSlice({
     selectShouldProbeApi: state =>
       state.isNetworkConnected && !state.isApiReachable,
     selectClockOffsetMs: state => state.clockOffsetMs,
+    selectRetryAtMs: state => state.retryAtMs,
   },
 });
 
 export const {
+  apiRecovered,
   apiResponded,
+  apiSaturated,
   apiUnreachable,
   appActivityChanged,
   networkChanged,
@@ -58,5 +69,6 @@ export const {
   selectClockOffsetMs,
   selectIsAppActive,
   selectIsOffline,
+  selectRetryAtMs,
   selectShouldProbeApi,
 } = connectionSlice.selectors;

@@ -49,7 +49,10 @@ export const createFakeApi = () => {
     }
     return new global.Response(response.body && JSON.stringify(response.body), {
       status: response.status,
-      headers: { 'X-Server-Time': String(Date.now() + state.clockOffsetMs) },
+      headers: {
+        ...response.headers,
+        'X-Server-Time': String(Date.now() + state.clockOffsetMs),
+      },
     });
   };
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import BusyNotice from '../../components/BusyNotice';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -62,6 +63,7 @@ const TokenView = ({ token }) => {
     >
       <TokenCard token={token} />
       <OfflineNotice message={t('token.offline')} />
+      <BusyNotice />
       <StepList
         steps={['first', 'second', 'third'].map(step =>
           t(`token.steps.${channel}.${step}`, { minPurchaseCents }),
