@@ -24,9 +24,11 @@ const PinPage = ({ header, illustration, title, message, children }) => {
         >
           {title}
         </AppText>
-        <AppText align="center" color="textSecondary">
-          {message}
-        </AppText>
+        {message && (
+          <AppText align="center" color="textSecondary">
+            {message}
+          </AppText>
+        )}
       </View>
       {children}
     </Screen>
