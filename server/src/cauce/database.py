@@ -7,6 +7,7 @@ from functools import cache
 from types import GenericAlias
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
+import structlog
 from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     URL,
@@ -35,11 +36,14 @@ Parameters = Mapping[str, Any]
 
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
 SQLITE_BATCH_SIZE = 64
+SQLITE_CACHE_KIB = 16 * 1024
 CONFLICT_RETRY_COUNT = 2
 # How PostgreSQL reports a lost race: deadlock, unique violation and foreign key violation.
 # The loser is rolled back, and on a rerun its checks see what the winner committed.
 CONFLICT_SQLSTATES = ("40P01", "23505", "23503")
 POSTGRESQL_THREAD_COUNT = 4
+
+logger = structlog.get_logger()
 
 
 def build_insert(dialect_name: str, table: Table) -> sqlite.Insert | postgresql.Insert:
@@ -132,13 +136,18 @@ def _configure_sqlite(connection: sqlite3.Connection, _record: object) -> None:
             raise
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
+    connection.execute(f"PRAGMA cache_size = -{SQLITE_CACHE_KIB}")
 
 
 def _create_engine(url: URL) -> Engine:
     if url.get_backend_name() == "postgresql":
         return create_engine(url, hide_parameters=True, pool_size=2 * POSTGRESQL_THREAD_COUNT)
     engine = create_engine(
-        url, hide_parameters=True, connect_args={"timeout": SQLITE_BUSY_TIMEOUT_SECONDS}
+        url,
+        hide_parameters=True,
+        connect_args={"timeout": SQLITE_BUSY_TIMEOUT_SECONDS},
+        # A commit invalidates the page cache of every other connection.
+        pool_use_lifo=True,
     )
     event.listen(engine, "connect", _configure_sqlite)
     return engine
@@ -221,8 +230,10 @@ class Database:
             try:
                 return await self.write_executor.submit_job(call_function)
             except DBAPIError as error:
-                if getattr(error.orig, "sqlstate", None) not in CONFLICT_SQLSTATES:
+                sqlstate = getattr(error.orig, "sqlstate", None)
+                if sqlstate not in CONFLICT_SQLSTATES:
                     raise
+                logger.warning("write_conflict", sqlstate=sqlstate)
         return await self.write_executor.submit_job(call_function)
 
     def close(self) -> None:

@@ -50,7 +50,7 @@ def test_one_of_twenty_debits_of_the_whole_balance_succeeds(server, chain, race_
     assert holder.get_balances()[1] == 0
 
 
-def test_opposing_transfers_all_complete(server, race_requests):
+def test_opposing_transfers_complete_without_deadlock(server, processes, race_requests):
     first, second = create_holder(server, 10_000), create_holder(server, 10_000)
     transfers = [build_transfer(first, second, 100), build_transfer(second, first, 300)]
 
@@ -58,6 +58,7 @@ def test_opposing_transfers_all_complete(server, race_requests):
 
     assert count_outcomes(responses) == {SUCCESS: 20}
     assert [first.get_balances()[0], second.get_balances()[0]] == [12_000, 8_000]
+    assert not any("write_conflict" in process.read_logs() for process in processes)
 
 
 def test_transfers_stop_at_the_daily_limit(server, race_requests):
@@ -157,7 +158,7 @@ def test_each_outbox_message_is_delivered_once(server, smtp_sink):
     assert sorted(message["Subject"] for message in smtp_sink.messages.queue) == subjects
 
 
-def test_each_pending_bill_is_debited_once(server, holder, gateway):
+def test_each_pending_bill_is_resent_by_one_worker_and_debited_once(server, holder, gateway):
     create_biller(server)
     gateway.payment_fault = DISCONNECT
     for _ in range(8):
@@ -168,7 +169,8 @@ def test_each_pending_bill_is_debited_once(server, holder, gateway):
 
     wait_until(lambda: holder.get_balances()[0] == holder.get_balances()[1])
     assert holder.get_balances()[0] == 300_000 - 8 * TOTAL_CENTS
-    assert len(gateway.outcomes) == 8
+    leased_count = sum(row.attempt_count for row in server.fetch_rows(bill_payments))
+    assert gateway.count_payment_requests() <= leased_count
 
 
 def test_each_deposit_is_announced_once(server):

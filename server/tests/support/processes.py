@@ -81,10 +81,13 @@ class ServerProcess(ServerDatabase):
         self.process.kill()
         self.process.wait(TIMEOUT_SECONDS)
 
+    def read_logs(self):
+        return self.log_path.read_text("utf-8")
+
     def stop_and_read_logs(self):
         self.process.terminate()
         self.process.wait(TIMEOUT_SECONDS)
-        return self.log_path.read_text("utf-8")
+        return self.read_logs()
 
     def restart(self):
         self.kill()
@@ -101,6 +104,6 @@ class ServerProcess(ServerDatabase):
         self.database.close()
 
     def _is_ready(self):
-        assert self.process.poll() is None, self.log_path.read_text("utf-8")
+        assert self.process.poll() is None, self.read_logs()
         with suppress(httpx2.ConnectError):
             return self.client.get("/health").is_success
