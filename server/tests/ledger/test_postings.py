@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy.exc import IntegrityError
 
+from cauce import folios
 from cauce.errors import DomainError
-from cauce.ledger import postings
 from cauce.ledger.accounts import lock_account
 from cauce.ledger.holds import capture_hold, create_hold, release_hold
 from cauce.ledger.models import FailureReason, MovementType, ledger_entries
@@ -37,8 +37,8 @@ def test_database_rejects_a_negative_balance(holder):
 
 
 def test_folio_collision_draws_another_folio(holder, monkeypatch):
-    folios = iter([holder.list_movements()[0]["folio"], "AAAA-AAAA-AA"])
-    monkeypatch.setattr(postings, "_generate_folio", lambda: next(folios))
+    drawn_folios = iter([holder.list_movements()[0]["folio"], "AAAA-AAAA-AA"])
+    monkeypatch.setattr(folios, "_generate_folio", lambda: next(drawn_folios))
 
     credit_account(holder, 100)
 
