@@ -5,7 +5,7 @@ module.exports = {
   // The preset's transform omits .jsx.
   transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@notifee|@react-navigation|@shopify/flash-list|@reduxjs|immer|react-redux|uuid))',
+    'node_modules/(?!(@?react-native|@notifee|@react-navigation|@shopify/flash-list|@reduxjs|@sentry|immer|react-redux|uuid))',
   ],
   globalSetup: '<rootDir>/test/setTimeZone.js',
   setupFiles: [

@@ -1,10 +1,15 @@
 import * as Sentry from '@sentry/react-native';
+import {
+  getModel,
+  getSystemName,
+  getSystemVersion,
+  getVersion,
+} from 'react-native-device-info';
 
 import { scrubBreadcrumb, scrubEvent } from '../utils/crashScrubbing';
 
 /**
- * Starts Sentry in a release build that has a DSN. A native crash bypasses
- * `beforeSend`, so the app never sets a user, a tag or a context.
+ * Starts Sentry in a release build that has a DSN.
  *
  * @param {string | undefined} dsn
  */
@@ -14,14 +19,19 @@ export const startCrashReports = dsn => {
   }
   Sentry.init({
     dsn,
-    attachScreenshot: false,
-    attachViewHierarchy: false,
+    release: `cauce@${getVersion()}`,
+    initialScope: {
+      contexts: {
+        device: { model: getModel() },
+        os: { name: getSystemName(), version: getSystemVersion() },
+      },
+    },
     beforeBreadcrumb: scrubBreadcrumb,
     beforeSend: scrubEvent,
     // A report at every start would spend the holder's prepaid data.
     enableAutoSessionTracking: false,
-    // iOS records these outside `beforeBreadcrumb`, with their query strings.
-    enableNetworkBreadcrumbs: false,
+    // The native SDK bypasses `beforeSend` and stores unsent events on disk.
+    enableNative: false,
     sendDefaultPii: false,
   });
 };

@@ -10,8 +10,7 @@ const SECRET_PATTERNS = [
 ];
 
 const HTTP_CATEGORIES = ['fetch', 'http', 'xhr'];
-const SYSTEM_CATEGORIES = ['app.lifecycle', 'device.event', 'network.event'];
-const CONTEXT_NAMES = ['app', 'device', 'os', 'react_native_context', 'trace'];
+const CONTEXT_NAMES = ['device', 'os', 'react_native_context', 'trace'];
 const EVENT_FIELD_NAMES = [
   'debug_meta',
   'dist',
@@ -54,9 +53,6 @@ const scrubException = ({ type, value, mechanism, stacktrace }) => ({
 /** Returns null for every category that can hold a holder's input, such as console and touch. */
 export const scrubBreadcrumb = breadcrumb => {
   const { category, data } = breadcrumb;
-  if (SYSTEM_CATEGORIES.includes(category)) {
-    return breadcrumb;
-  }
   if (!HTTP_CATEGORIES.includes(category)) {
     return null;
   }
@@ -70,16 +66,12 @@ export const scrubBreadcrumb = breadcrumb => {
 };
 
 /** Copies only known fields, so `extra`, `request`, `user` and any new one are dropped. */
-export const scrubEvent = event => {
-  const contexts = pickFields(event.contexts, CONTEXT_NAMES);
-  return {
-    ...pickFields(event, EVENT_FIELD_NAMES),
-    breadcrumbs: event.breadcrumbs?.map(scrubBreadcrumb).filter(Boolean),
-    // A phone's name is often its owner's.
-    contexts: { ...contexts, device: { ...contexts.device, name: undefined } },
-    exception: event.exception && {
-      values: event.exception.values.map(scrubException),
-    },
-    message: scrubText(event.message),
-  };
-};
+export const scrubEvent = event => ({
+  ...pickFields(event, EVENT_FIELD_NAMES),
+  breadcrumbs: event.breadcrumbs?.map(scrubBreadcrumb).filter(Boolean),
+  contexts: pickFields(event.contexts, CONTEXT_NAMES),
+  exception: event.exception && {
+    values: event.exception.values.map(scrubException),
+  },
+  message: scrubText(event.message),
+});
