@@ -98,7 +98,8 @@ def test_no_query_scans_a_table_or_sorts_a_page(server, sqlite_engine, holder, c
             (step.detail, sql)
             for sql, parameters in statements.items()
             for step in connection.exec_driver_sql(f"EXPLAIN QUERY PLAN {sql}", parameters)
-            if step.detail.startswith("SCAN") or ("TEMP B-TREE" in step.detail and "LIMIT" in sql)
+            if re.match("SCAN (?!CONSTANT ROW)", step.detail)
+            or ("TEMP B-TREE" in step.detail and sql.startswith("SELECT") and "LIMIT" in sql)
         ]
     assert slow_steps == []
 
