@@ -51,6 +51,9 @@ export const recoverAccount = async (phone, curp, getCode) => {
 /** From recovery's success screen to Home. */
 export const signInWithNewPin = async phone => {
   await phone.pressButton('Entrar a mi cuenta');
+  await expectHeading(phone, 'Qué gusto verte');
+  await phone.getField('Contraseña').fill(NEW_PASSWORD);
+  await phone.pressButton('Entrar');
   await enterNewPinTwice(phone);
   await expectText(phone, 'Saldo disponible');
 };

@@ -45,6 +45,18 @@ test('an e-mailed code restores access, with a new PIN and a notice', async ({
   await simulator.waitForMessage(holder.email, /se recuperó/);
 });
 
+test('asks for the new password before it opens the account', async ({
+  phone,
+}) => {
+  await openRecovery(phone);
+  await recoverAccount(phone, holder.curp, readEmailedCode);
+
+  await phone.pressButton('Entrar a mi cuenta');
+
+  await expect(phone.getField('Usuario')).toHaveValue(holder.username);
+  await expect(phone.getField('Contraseña')).toHaveValue('');
+});
+
 test('shows nothing of the holder before the code is verified', async ({
   page,
   phone,

@@ -1,35 +1,43 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import UsernameCard from '../../components/UsernameCard';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { signIn, signOut } from '../../store/sessionActions';
+import { signOut } from '../../store/sessionActions';
+import { selectUser, usernameRecovered } from '../../store/sessionSlice';
 
-const RecoveredView = ({ credentials, recoveryLimit }) => {
+/** Never signs in by itself: the phone is often borrowed, and may be handed back now. */
+const RecoveredView = ({ recoveryLimit, username }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [{ isLoading, error }, setRequest] = useState({});
+  const navigation = useNavigation();
+  const user = useSelector(selectUser);
   useAnnouncement(t('recovery.doneTitle'));
 
-  const handleSignIn = async () => {
-    setRequest({ isLoading: true });
+  const handleSignIn = () => {
     // Recovery also opens from a locked or signed-in phone.
-    dispatch(signOut());
-    setRequest(await dispatch(signIn(credentials)));
+    if (user) {
+      dispatch(signOut('revoked'));
+      dispatch(usernameRecovered(username));
+      return;
+    }
+    const [firstRoute] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [firstRoute, { name: 'SignIn', params: { username } }],
+    });
   };
 
   return (
     <Screen
       footer={
         <Button
-          isLoading={isLoading}
           label={t('recovery.signIn')}
           onPress={handleSignIn}
           variant="auth"
@@ -44,7 +52,7 @@ const RecoveredView = ({ credentials, recoveryLimit }) => {
         title={t('recovery.doneTitle')}
         tone="success"
       />
-      <UsernameCard username={credentials.username} />
+      <UsernameCard username={username} />
       {recoveryLimit && (
         <Notice
           icon="clock"
@@ -54,7 +62,6 @@ const RecoveredView = ({ credentials, recoveryLimit }) => {
         />
       )}
       <Notice icon="key" message={t('recovery.pinMessage')} tone="navy" />
-      <ErrorNotice error={error} />
     </Screen>
   );
 };

@@ -56,8 +56,8 @@ const RecoveryScreen = () => {
           )}
           {step === 'recovered' && (
             <RecoveredView
-              credentials={{ username, password: values.password }}
               recoveryLimit={recovery.recoveryLimit}
+              username={username}
             />
           )}
           <WizardBackGuard

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Field, Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import AuthFormScreen from '../../components/AuthFormScreen';
 import CountdownPill from '../../components/CountdownPill';
@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsExpired } from '../../hooks/useServerClock';
 import { useValidator } from '../../hooks/useValidator';
 import { signIn } from '../../store/sessionActions';
+import { selectRecoveredUsername } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
 
 const normalizeUsername = (text = '') => text.trim().toLowerCase();
@@ -34,7 +35,9 @@ const SignInScreen = ({ navigation, route }) => {
   const validateUsername = useValidator(getUsernameErrorKey);
   const validatePassword = useValidator(getMissingPasswordErrorKey);
 
-  const { username: initialUsername, endReason } = route.params ?? {};
+  const recoveredUsername = useSelector(selectRecoveredUsername);
+  const { username: initialUsername = recoveredUsername, endReason } =
+    route.params ?? {};
   const endMessage = endReason && t(`signIn.endReasons.${endReason}`);
   useAnnouncement(endMessage);
 
