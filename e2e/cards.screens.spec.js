@@ -9,17 +9,8 @@ import {
 } from './cardFlows';
 import { expectHeading, openTab } from './flows';
 import { testScreens } from './screens';
+import { stallRequests } from './stallRequests';
 import { expect } from './support';
-
-/** Holds requests to `urlPattern`, and returns a function that fails them. */
-const stallRequests = async (page, urlPattern) => {
-  const routes = [];
-  await page.route(urlPattern, route => routes.push(route));
-  return async () => {
-    await Promise.all(routes.map(route => route.abort()));
-    await page.unroute(urlPattern);
-  };
-};
 
 testScreens(
   'digital card screens',

@@ -1,11 +1,14 @@
 import { expectBalance, expectHeading } from './flows';
 import { testScreens } from './screens';
+import { stallRequests } from './stallRequests';
 import { expect } from './support';
 import {
   chooseReason,
+  leaveCase,
   openProfileRow,
   openWithdrawalReceipt,
   readFolio,
+  reportProblem,
   requestDeletion,
 } from './supportFlows';
 
@@ -61,11 +64,47 @@ testScreens('Case screens', async ({ checkScreen, page, phone, simulator }) => {
 });
 
 testScreens(
+  'Closed case screens',
+  async ({ checkScreen, page, phone, simulator }) => {
+    await openWithdrawalReceipt(phone, simulator);
+    const folio = await reportProblem(phone);
+    await leaveCase(phone);
+    await simulator.resolveCase(folio, {
+      response: 'La tienda nos mostró que te entregó el efectivo.',
+    });
+    await openProfileRow(phone, 'Mis reportes');
+    const failRequests = await stallRequests(page, '**/api/cases/*');
+    await page.getByRole('button', { name: /No me dieron/ }).click();
+    await checkScreen('case-loading');
+    await failRequests();
+    await expectHeading(phone, 'Ya revisamos tu reporte');
+    await checkScreen('case-closed');
+  },
+);
+
+testScreens(
+  'Profile loading screens',
+  async ({ checkScreen, page, phone, simulator }) => {
+    await phone.openSignedIn(await simulator.createHolder());
+    await stallRequests(page, /\/api\/(cases|me\/(deletion|sessions))/);
+    for (const [rowTitle, screenName] of [
+      ['Mis reportes', 'cases-loading'],
+      ['Mis teléfonos', 'phones-loading'],
+      ['Eliminar mi cuenta', 'deletion-loading'],
+    ]) {
+      await openProfileRow(phone, rowTitle);
+      await checkScreen(screenName);
+      await phone.pressButton('Regresar');
+    }
+  },
+);
+
+testScreens(
   'Crash screens',
   async ({ checkScreen, page, phone, simulator }) => {
     await phone.openSignedIn(await simulator.createHolder());
     // A status that this version of the app does not know fails to render.
-    await page.route('**/api/cases', async route =>
+    await page.route('**/api/cases*', async route =>
       route.fulfill({
         response: await route.fetch(),
         json: { items: [{ id: '1', status: 'unknown' }] },

@@ -19,6 +19,8 @@ export const casesApi = api
         query: movementId => ({ url: '/cases', params: { movementId } }),
         transformResponse: ({ items }) =>
           items.find(({ status }) => status === 'open') ?? null,
+        // A cached answer would be shown before the refetch starts.
+        keepUnusedDataFor: 0,
       }),
       getCase: build.query({
         query: caseId => ({ url: `/cases/${caseId}` }),
