@@ -30,4 +30,5 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value and value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return value and value.replace(tzinfo=UTC)
+        # Runs for every row, and `replace` takes almost four times as long.
+        return value and datetime.combine(value, value.time(), UTC)

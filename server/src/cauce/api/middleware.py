@@ -14,8 +14,6 @@ from cauce.errors import DomainError, ErrorCode
 
 MAX_BODY_BYTES = 16 * 1024
 
-logger = structlog.get_logger()
-
 
 class BodyLimitMiddleware:
     """Counts the bytes received, since a chunked request declares no length."""
@@ -43,6 +41,8 @@ class ResponseMiddleware:
     def __init__(self, app: ASGIApp, clock: Clock) -> None:
         self._app = app
         self._clock = clock
+        # Bound once: the lazy proxy of `get_logger` doubles the cost of each line.
+        self._logger = structlog.get_logger().bind()
         # A random prefix per process and a counter make ids unique without a system call each.
         self._id_prefix = secrets.token_hex(6)
         self._request_numbers = itertools.count(1)
@@ -70,11 +70,11 @@ class ResponseMiddleware:
         try:
             await self._app(scope, receive, send_with_headers)
         except Exception:
-            logger.exception("request_failed", request_id=request_id, path=scope["path"])
+            self._logger.exception("request_failed", request_id=request_id, path=scope["path"])
             if status is None:
                 error = DomainError(ErrorCode.INTERNAL_ERROR, "Unexpected server error")
                 await build_error_response(error)(scope, receive, send_with_headers)
-        logger.info(
+        self._logger.info(
             "request",
             request_id=request_id,
             method=scope["method"],
