@@ -76,6 +76,7 @@ testScreens(
     const failRequests = await stallRequests(page, '**/api/cases/*');
     await page.getByRole('button', { name: /No me dieron/ }).click();
     await checkScreen('case-loading');
+    await expect(phone.getText('Estamos revisando tu reporte')).toBeHidden();
     await failRequests();
     await expectHeading(phone, 'Ya revisamos tu reporte');
     await checkScreen('case-closed');

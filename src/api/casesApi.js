@@ -24,6 +24,8 @@ export const casesApi = api
       }),
       getCase: build.query({
         query: caseId => ({ url: `/cases/${caseId}` }),
+        // A cached case would show as open after the list shows it resolved.
+        keepUnusedDataFor: 0,
       }),
       openCase: build.mutation({
         query: data => ({ method: 'POST', url: '/cases', data }),

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useGetCasesInfiniteQuery } from '../../api/casesApi';
 import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
-import Notice from '../../components/Notice';
+import OfflineNotice from '../../components/OfflineNotice';
 import PagedListScreen from '../../components/PagedListScreen';
 import { spacing } from '../../theme';
 import CaseRow from './CaseRow';
@@ -36,7 +36,7 @@ const CasesScreen = ({ navigation }) => {
       }}
       errorTitle={t('cases.listFailed')}
       keyExtractor={getRowKey}
-      ListHeaderComponent={<Notice message={t('cases.howToReport')} />}
+      ListHeaderComponent={<OfflineNotice message={t('receipt.offline')} />}
       ListHeaderComponentStyle={styles.header}
       query={query}
       renderItem={renderRow}
@@ -49,6 +49,6 @@ const CasesScreen = ({ navigation }) => {
 export default CasesScreen;
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  row: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  row: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
 });
