@@ -16,10 +16,10 @@ def test_readiness_reports_messages_until_they_are_delivered(server, client):
 
 
 def test_server_is_not_ready_without_its_database(client, database):
-    def fail_connection(_connection):
+    def fail_statement(*_arguments):
         raise OperationalError(None, None, OSError("connection refused"))
 
-    event.listen(database.engine, "engine_connect", fail_connection)
+    event.listen(database.engine, "before_cursor_execute", fail_statement)
 
     assert get_refusal(client.get("/ready")) == (503, "not_ready")
 

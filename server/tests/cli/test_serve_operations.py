@@ -2,24 +2,11 @@
 
 import json
 import socket
-from contextlib import ExitStack, closing
 
 import pytest
 
 from tests.support.factories import CURP
-from tests.support.processes import TIMEOUT_SECONDS, ServerProcess, wait_until
-
-
-@pytest.fixture
-def start_server(settings, tmp_path, smtp_sink):
-    with ExitStack() as stack:
-
-        def start_process(**overrides):
-            server = ServerProcess(settings.database_url, tmp_path, smtp_sink, **overrides)
-            stack.enter_context(closing(server)).wait_until_ready()
-            return server
-
-        yield start_process
+from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 
 def list_limited(server, forwarded_addresses):
