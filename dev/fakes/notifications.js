@@ -1,7 +1,11 @@
 /** The notification tray. Like a phone, it drops what arrives without the permission. */
 export const createFakeNotifications = permissions => {
-  const pressListeners = new Set();
+  let pressListener = null;
+  let undeliveredPresses = [];
   let displayed = [];
+
+  const deliverPress = () =>
+    pressListener && undeliveredPresses.splice(0).forEach(pressListener);
 
   return {
     showNotification: async notification => {
@@ -13,9 +17,10 @@ export const createFakeNotifications = permissions => {
       displayed = [];
     },
     subscribeToPresses: listener => {
-      pressListeners.add(listener);
+      pressListener = listener;
+      deliverPress();
       return () => {
-        pressListeners.delete(listener);
+        pressListener = null;
       };
     },
 
@@ -24,7 +29,8 @@ export const createFakeNotifications = permissions => {
     pressNotification: id => {
       const { data } = displayed.find(notification => notification.id === id);
       displayed = displayed.filter(notification => notification.id !== id);
-      pressListeners.forEach(listener => listener(data));
+      undeliveredPresses = [data];
+      deliverPress();
     },
   };
 };

@@ -1,6 +1,7 @@
-import { biometrics } from './biometrics';
 import { Platform } from 'react-native';
 
+import { createPollingPushGateway } from '../push/createPollingPushGateway';
+import { biometrics } from './biometrics';
 import { cacheStorage } from './cacheStorage';
 import { clipboard } from './clipboard';
 import CodeScanner from './CodeScanner';
@@ -17,7 +18,6 @@ import { randomIds } from './randomIds';
 import { screenProtection } from './screenProtection';
 import { secureStorage } from './secureStorage';
 import StreetMap from './StreetMap';
-import { createPollingPushGateway } from '../push/createPollingPushGateway';
 
 export { config } from './config';
 export { startCrashReports } from './crashReports';
@@ -27,9 +27,9 @@ export const adapters = {
   cacheStorage,
   clipboard,
   crashReports,
+  createPushGateway: store => createPollingPushGateway(store, Platform.OS),
   deviceInfo,
   imageSharing,
-  createPushGateway: store => createPollingPushGateway(store, Platform.OS),
   location,
   network,
   notifications,

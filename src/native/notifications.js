@@ -10,7 +10,8 @@ import { colors } from '../theme';
 
 const CHANNEL_ID = 'account';
 
-const pressListeners = new Set();
+let pressListener = null;
+let undeliveredPress = null;
 
 // On Android, Notifee parses a title and a body as HTML.
 const escapeText = text =>
@@ -18,9 +19,18 @@ const escapeText = text =>
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
     : text;
 
+const deliverPress = () => {
+  if (pressListener && undeliveredPress) {
+    const data = undeliveredPress;
+    undeliveredPress = null;
+    pressListener(data);
+  }
+};
+
 const handleEvent = async ({ type, detail }) => {
   if (type === EventType.PRESS) {
-    pressListeners.forEach(listener => listener(detail.notification.data));
+    undeliveredPress = detail.notification.data;
+    deliverPress();
   }
 };
 
@@ -63,13 +73,17 @@ export const notifications = {
   clearNotifications: () => notifee.cancelAllNotifications(),
 
   /**
+   * Sets the only listener. It first receives the last press that had none,
+   * such as the one that launched the app.
+   *
    * @param {(data: Record<string, string>) => void} listener
    * @returns {() => void} Unsubscribes the listener.
    */
   subscribeToPresses(listener) {
-    pressListeners.add(listener);
+    pressListener = listener;
+    deliverPress();
     return () => {
-      pressListeners.delete(listener);
+      pressListener = null;
     };
   },
 };

@@ -73,3 +73,14 @@ it.each([
 
   expect(listener.mock.calls).toEqual([[CONTENT.data]]);
 });
+
+it('delivers a press that had no listener to the next listener only', () => {
+  const [firstListener, secondListener] = [jest.fn(), jest.fn()];
+  emitBackgroundEvent({ type: EventType.PRESS, detail: DETAIL });
+
+  notifications.subscribeToPresses(firstListener)();
+  notifications.subscribeToPresses(secondListener)();
+
+  expect(firstListener.mock.calls).toEqual([[CONTENT.data]]);
+  expect(secondListener).not.toHaveBeenCalled();
+});

@@ -51,7 +51,10 @@ export const receiveNotification =
         ...getNotificationText(notification, t),
         id: String(sequence),
         channelName: t('notifications.channelName'),
-        data: values.movementId ? { movementId: values.movementId } : {},
+        data: {
+          userId: selectUser(getState())?.id,
+          ...(values.movementId && { movementId: values.movementId }),
+        },
       })
       .catch(() => {});
     const hasSignedOut = !selectUser(getState());

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
 import { useAdapters } from '../hooks/useAdapters';
-import { selectIsOffline } from '../store/connectionSlice';
+import { selectIsAppActive, selectIsOffline } from '../store/connectionSlice';
 import { selectPushState } from '../store/notificationsSlice';
+import { selectUser } from '../store/sessionSlice';
 import { receiveNotification, registerPhone } from './pushActions';
 
 /** Connects the push gateway while the app is unlocked. */
@@ -15,6 +16,7 @@ export const usePushNotifications = () => {
   const navigation = useNavigation();
   const { createPushGateway, notifications } = useAdapters();
   const [gateway] = useState(() => createPushGateway(store));
+  const isAppActive = useSelector(selectIsAppActive);
   // The push state exists only once Home has loaded, so this never delays Home.
   const shouldRegister = useSelector(
     state =>
@@ -36,13 +38,20 @@ export const usePushNotifications = () => {
     [gateway, store, t],
   );
 
-  useEffect(
-    () =>
-      notifications.subscribeToPresses(({ movementId }) =>
-        movementId
-          ? navigation.navigate('Movement', { movementId })
-          : navigation.navigate('Notifications'),
-      ),
-    [navigation, notifications],
-  );
+  // A press precedes the return to the foreground, which may lock the app. The
+  // adapter keeps the press until this subscribes again.
+  useEffect(() => {
+    if (isAppActive) {
+      return notifications.subscribeToPresses(({ movementId, userId }) => {
+        if (userId !== selectUser(store.getState())?.id) {
+          return;
+        }
+        if (movementId) {
+          navigation.navigate('Movement', { movementId });
+        } else {
+          navigation.navigate('Notifications');
+        }
+      });
+    }
+  }, [isAppActive, navigation, notifications, store]);
 };
