@@ -6,8 +6,8 @@ const NATIVE_PACKAGES = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
-  'react-native-biometrics',
   '@sentry/react-native',
+  'react-native-biometrics',
   'react-native-capture-protection',
   'react-native-device-info',
   'react-native-geolocation-service',
@@ -25,18 +25,24 @@ const NATIVE_PACKAGES = [
 const GLOBALS_MISSING_ON_PHONE = [
   'Buffer',
   'EventSource',
+  'Iterator',
   'TextDecoder',
   'crypto',
   'document',
   'localStorage',
+  'location',
   'navigator',
+  'sessionStorage',
   'structuredClone',
   'window',
 ];
 const PROPERTIES_MISSING_ON_PHONE = [
   { property: 'toSorted' },
   { property: 'formatRange' },
+  { property: 'formatRangeToParts' },
+  { property: 'formatToParts' },
   { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'DisplayNames' },
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
@@ -45,6 +51,18 @@ const PROPERTIES_MISSING_ON_PHONE = [
   { object: 'Object', property: 'groupBy' },
   { object: 'StyleSheet', property: 'absoluteFillObject' },
 ];
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object' +
+    '[callee.object.name!="Object"]' +
+    '[callee.property.name=/^(entries|keys|matchAll|values)$/]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+};
+const MONOTONIC_CLOCK = {
+  object: 'performance',
+  property: 'now',
+  message: 'It stops while the phone sleeps. Use useServerClock().',
+};
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', 'react-native-web', 'react-dom'],
@@ -89,7 +107,7 @@ module.exports = [
   ...reactNativeConfig,
   { ...reactNativeConfig.at(-1), files: TEST_FILES },
   {
-    files: ['src/**/*.{js,jsx}', 'App.jsx'],
+    files: ['src/**/*.{js,jsx}', 'App.jsx', 'index.js'],
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
@@ -98,7 +116,12 @@ module.exports = [
         'error',
         { patterns: [DEV_IMPORTS, NATIVE_IMPORTS] },
       ],
-      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONE],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_ON_PHONE,
+        MONOTONIC_CLOCK,
+      ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
     },
@@ -111,6 +134,10 @@ module.exports = [
   {
     files: ['dev/{browser,simulator}/**/*.{js,jsx}', 'e2e/**/*.js'],
     languageOptions: { globals: BROWSER_GLOBALS },
+  },
+  {
+    files: ['dev/fakes/**/*.js'],
+    languageOptions: { globals: declareGlobals(['crypto']) },
   },
   {
     files: ['dev/launcher/**/*.js', 'e2e/**/*.js', 'scripts/**/*.js'],
