@@ -14,12 +14,15 @@ module.exports = defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // Each worker runs a browser and an API process.
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
+    // Layout and contrast checks need final frames; motion.spec.js turns motion on.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'es-MX',
     timezoneId: 'America/Mexico_City',
     actionTimeout: 20_000,

@@ -1,3 +1,4 @@
+import { createElement, useEffect, useState } from 'react';
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name as appName } from '../app.json';
@@ -13,7 +14,14 @@ const config = {
 
 window.device = createDevice(adapters);
 
-AppRegistry.registerComponent(appName, () => App);
+// Renders App again when the simulated phone's locale changes, keeping its state.
+const PreviewApp = props => {
+  const [, setLocale] = useState();
+  useEffect(() => window.device.onLocaleChange(setLocale), []);
+  return createElement(App, props);
+};
+
+AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('root'),
   initialProps: { adapters, config },

@@ -43,6 +43,7 @@ testScreens('biller lists', async ({ checkScreen, page, phone, simulator }) => {
   await phone.pressButton('No, conservar');
   await phone.pressButton('Regresar');
   await getRow(phone, /Escanear mi recibo/).click();
+  await checkScreen('bill-scanner');
   await showBarcode(phone, SAMPLE_BILLS.ambiguous.barcode);
   await expectHeading(phone, '¿De qué empresa es tu recibo?');
   await checkScreen('bill-choose');

@@ -58,11 +58,10 @@ test.beforeEach(async ({ page }) => {
   await expect(getPanel(page, 'Phone')).toBeVisible();
 });
 
-test('shows the app beside the panels', async ({ page, captureScreen }) => {
+test('shows the app beside the panels', async ({ page }) => {
   await expect(
     getPhoneFrame(page).getByRole('button', { name: 'Iniciar sesión' }),
   ).toBeVisible();
-  await captureScreen('simulator');
 });
 
 test('lists a sample login that signs in', async ({ page, request }) => {

@@ -1,5 +1,6 @@
 import { toCanvas } from 'html-to-image';
 import jsQR from 'jsqr';
+import { flushSync } from 'react-dom';
 import { createLocalStorageMap } from './localStorageMap';
 
 const COOKIE_MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
@@ -20,6 +21,7 @@ const readQrCode = async () => {
 export const createDevice = ({
   biometrics,
   clipboard,
+  deviceInfo,
   screenProtection,
   camera,
   location,
@@ -49,6 +51,19 @@ export const createDevice = ({
     document.dispatchEvent(new Event('visibilitychange'));
   };
 
+  const localeListeners = new Set();
+
+  const onLocaleChange = listener => {
+    localeListeners.add(listener);
+    return () => localeListeners.delete(listener);
+  };
+
+  /** Returns once the app has rendered in `locale`. */
+  const setLocale = locale => {
+    deviceInfo.setLocale(locale);
+    flushSync(() => localeListeners.forEach(listener => listener(locale)));
+  };
+
   setNetworkMode(getNetworkMode());
 
   return {
@@ -65,6 +80,8 @@ export const createDevice = ({
     getAppState: () =>
       document.visibilityState === 'visible' ? 'foreground' : 'background',
     setAppState,
+    onLocaleChange,
+    setLocale,
     readQrCode,
     restartApp: () => window.location.reload(),
     reinstallApp: () => {

@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { PROJECT_DIRECTORY } from '../../dev/launcher/locations';
+import { COMPACT_MAX_FONT_SCALE } from '../../src/theme/typography';
 import { installLargeText } from './largeText';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -100,10 +101,15 @@ export class Phone {
     });
   }
 
+  /** Changes the system language while the app keeps its state. */
+  async setLocale(locale) {
+    await this.page.evaluate(value => window.device.setLocale(value), locale);
+  }
+
   /** Sets the system text size to 200%, now and after restarts. */
   async enableLargeText() {
-    await this.page.addInitScript(installLargeText);
-    await this.page.evaluate(installLargeText);
+    await this.page.addInitScript(installLargeText, COMPACT_MAX_FONT_SCALE);
+    await this.page.evaluate(installLargeText, COMPACT_MAX_FONT_SCALE);
   }
 
   /** Decodes the QR code on screen from a screenshot, as a cashier's scanner does. */
@@ -128,8 +134,9 @@ export class Phone {
 
   /** Fails on any WCAG A or AA violation that axe finds. */
   async expectAccessible() {
-    await this.takeSettledScreenshot();
     const { violations } = await new AxeBuilder({ page: this.page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
       .withTags(WCAG_TAGS)
       .analyze();
     expect(
@@ -146,7 +153,7 @@ export class Phone {
     await fs.writeFile(filePath, await this.takeSettledScreenshot());
   }
 
-  /** Waits for two equal frames. The attempts are bounded because a skeleton animates forever. */
+  /** Waits for two equal frames. The attempts are bounded because a spinner animates forever. */
   async takeSettledScreenshot() {
     const takeScreenshot = () =>
       this.page.screenshot({ animations: 'disabled' });

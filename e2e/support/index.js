@@ -47,7 +47,4 @@ export const test = baseTest.extend({
       await simulator.advanceClock(seconds);
       await context.clock.fastForward(seconds * 1000);
     }),
-
-  captureScreen: ({ phone }, provide) =>
-    provide(name => phone.captureScreen(name)),
 });

@@ -1,8 +1,9 @@
 /**
  * Runs in the page. Imitates the system's 200% text size with the app's cap:
- * size = max(original, min(2 x original, 44)). Icons and tab labels keep their size, as on a phone.
+ * size = max(original, min(2 x original, 44)). As on a phone, icons, avatars and tab
+ * labels keep their size, and CompactText grows to `compactMaxScale`.
  */
-export const installLargeText = () => {
+export const installLargeText = compactMaxScale => {
   const MAX_FONT_SIZE = 44;
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`[data-large-text] {
@@ -15,12 +16,23 @@ export const installLargeText = () => {
     element.matches('input, textarea') ||
     [...element.childNodes].some(node => node.nodeType === Node.TEXT_NODE);
 
+  const getMaxScale = (element, fontFamily) => {
+    if (
+      fontFamily.includes('Feather') ||
+      element.closest('[role=tab], [data-testid=avatar]')
+    ) {
+      return 1;
+    }
+    return element.matches('[data-testid=compact-text]') ? compactMaxScale : 2;
+  };
+
   const scaleElement = element => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const size = parseFloat(fontSize);
-    const isFixed =
-      fontFamily.includes('Feather') || element.closest('[role=tab]');
-    const scale = isFixed ? 1 : Math.max(1, Math.min(2, MAX_FONT_SIZE / size));
+    const scale = Math.max(
+      1,
+      Math.min(getMaxScale(element, fontFamily), MAX_FONT_SIZE / size),
+    );
     element.style.setProperty('--large-font-size', `${size * scale}px`);
     element.style.setProperty(
       '--large-line-height',

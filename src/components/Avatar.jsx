@@ -12,6 +12,7 @@ const Avatar = ({ name, size = 40, isOnDark = false }) => (
       isOnDark && styles.onDark,
       { height: size, width: size },
     ]}
+    testID="avatar"
   >
     {!isOnDark && <Gradient isDiagonal />}
     <AppText

@@ -1,32 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
 import { selectIsAppActive } from '../store/connectionSlice';
 import { colors, radii, spacing } from '../theme';
+import { interpolateProgress } from '../utils/motion';
+import ScrollArea from './ScrollArea';
+import SheetHandle from './SheetHandle';
 
-const RISE_DISTANCE = 60;
+const RISE_DISTANCE = 240;
 
-/** Open while mounted. The backdrop and Android's back button call `onClose`. */
+/** Open while mounted. The backdrop, the handle and Android's back button call `onClose`. */
 const BottomSheet = ({ label, onClose, children }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  // A modal is drawn above the cover that hides the app in the background.
+  // A modal is drawn above the privacy cover, and above a screen opened later.
+  const isFocused = useIsFocused();
   const isAppActive = useSelector(selectIsAppActive);
-  const translateY = useEntranceAnimation().interpolate({
-    inputRange: [0, 1],
-    outputRange: [RISE_DISTANCE, 0],
-  });
+  const [dragOffset] = useState(() => new Animated.Value(0));
+  const progress = useEntranceAnimation();
+  const translateY = Animated.add(
+    interpolateProgress(progress, RISE_DISTANCE, 0),
+    dragOffset,
+  );
 
   return (
     <Modal
@@ -35,28 +42,34 @@ const BottomSheet = ({ label, onClose, children }) => {
       onRequestClose={onClose}
       statusBarTranslucent
       transparent
-      visible={isAppActive}
+      visible={isAppActive && isFocused}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          aria-label={t('common.close')}
-          onPress={onClose}
-          role="button"
-          style={[styles.dismissArea, { minHeight: top + spacing.md }]}
-        />
-        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
-          <View style={styles.handle} />
-          <ScrollView
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: bottom + spacing.lg },
-            ]}
-            keyboardShouldPersistTaps="handled"
+      {/* On Android a modal is a separate window, outside the app's root view. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.backdrop, { opacity: progress }]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            aria-label={t('common.close')}
+            onPress={onClose}
+            role="button"
+            style={[styles.dismissArea, { minHeight: top + spacing.md }]}
+          />
+          <Animated.View
+            style={[styles.sheet, { transform: [{ translateY }] }]}
           >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+            <SheetHandle dragOffset={dragOffset} onClose={onClose} />
+            <ScrollArea
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: bottom + spacing.lg },
+              ]}
+              style={styles.scrollArea}
+            >
+              {children}
+            </ScrollArea>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 };
@@ -64,7 +77,8 @@ const BottomSheet = ({ label, onClose, children }) => {
 export default BottomSheet;
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop, flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  container: { flex: 1 },
   dismissArea: { flexGrow: 1 },
   sheet: {
     backgroundColor: colors.card,
@@ -72,14 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     flexShrink: 1,
   },
-  handle: {
-    alignSelf: 'center',
-    backgroundColor: colors.divider,
-    borderRadius: radii.pill,
-    height: 4,
-    marginVertical: 10,
-    width: 38,
-  },
+  scrollArea: { flexBasis: 'auto' },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -6,23 +6,27 @@ import CategoryChips from './CategoryChips';
 import EmptyState from './EmptyState';
 
 /**
- * Renders the `items`, each with a `name` and a `category`, of the chosen
- * category. A `query` searches every category, so it hides the chips.
+ * Renders the `items`, each with a `category`, of the chosen category. A
+ * `query` searches `getSearchText(item)` in every category, so it hides the chips.
  */
 const CatalogFilter = ({
   items,
   categories,
   getCategoryLabel,
+  getSearchText = item => item.name,
   query,
   onClearQuery,
   renderItems,
   emptyState: { actionLabel, message, title },
 }) => {
   const [chosenCategory, setChosenCategory] = useState(null);
-  const matchingItems = items.filter(({ name, category }) =>
+  const matchingItems = items.filter(item =>
     query
-      ? matchesSearch(`${name} ${getCategoryLabel(category)}`, query)
-      : !chosenCategory || category === chosenCategory,
+      ? matchesSearch(
+          `${getSearchText(item)} ${getCategoryLabel(item.category)}`,
+          query,
+        )
+      : !chosenCategory || item.category === chosenCategory,
   );
 
   const handleShowAll = () => {

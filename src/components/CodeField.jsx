@@ -2,12 +2,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, spacing, tones, typography } from '../theme';
 import AppText from './AppText';
+import CompactText from './CompactText';
 import FieldError from './FieldError';
 import InputFrame from './InputFrame';
 import { getFieldError } from './TextField';
-
-// The largest scale at which eight boxes hold their digits on a 320-point screen.
-const MAX_DIGIT_SCALE = 1.6;
 
 /**
  * Digit boxes for `<Field component={CodeField}>`. One invisible input covers
@@ -28,9 +26,7 @@ const CodeField = ({ input, meta, label, length, onSubmitEditing }) => {
         index < input.value.length && !errorMessage && styles.filledBox,
       ]}
     >
-      <AppText maxFontSizeMultiplier={MAX_DIGIT_SCALE} variant="subtitle">
-        {input.value[index]}
-      </AppText>
+      <CompactText variant="subtitle">{input.value[index]}</CompactText>
     </InputFrame>
   );
 

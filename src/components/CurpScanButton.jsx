@@ -4,8 +4,8 @@ import { Keyboard, Modal } from 'react-native';
 
 import { createAppError } from '../api/errors';
 import { getCurpErrorKey, normalizeCurp } from '../utils/curp';
-import Button from './Button';
 import Scanner from './scanner/Scanner';
+import ScanRow from './ScanRow';
 
 /** Reads the QR code of the CURP certificate, whose first field is the CURP. */
 const CurpScanButton = ({ onCurp }) => {
@@ -30,12 +30,7 @@ const CurpScanButton = ({ onCurp }) => {
 
   return (
     <>
-      <Button
-        icon="maximize"
-        label={t('scan.curpAction')}
-        onPress={handleOpen}
-        variant="outline"
-      />
+      <ScanRow label={t('scan.curpAction')} onPress={handleOpen} />
       {isOpen && (
         <Modal
           aria-label={t('scan.curpAction')}

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
+import ScaleIn from './ScaleIn';
 
 /** An icon, a sentence and an optional action in place of content. */
 const EmptyState = ({ icon, tone = 'navy', title, message, action, role }) => (
   <View role={role} style={styles.container}>
-    <IconTile icon={icon} isRound size={72} tone={tone} />
+    <ScaleIn>
+      <IconTile icon={icon} isRound size={72} tone={tone} />
+    </ScaleIn>
     <AppText
       align="center"
       role="heading"
@@ -16,7 +19,12 @@ const EmptyState = ({ icon, tone = 'navy', title, message, action, role }) => (
     >
       {title}
     </AppText>
-    <AppText align="center" color="textSecondary" variant="bodySmall">
+    <AppText
+      align="center"
+      color="textSecondary"
+      style={styles.message}
+      variant="bodySmall"
+    >
       {message}
     </AppText>
     {action && <View style={styles.action}>{action}</View>}
@@ -29,9 +37,9 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.sm },
-  action: { marginTop: spacing.sm, maxWidth: '100%' },
+  message: { maxWidth: 320 },
+  action: { marginTop: spacing.sm, maxWidth: '100%', minWidth: 200 },
 });

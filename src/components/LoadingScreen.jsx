@@ -11,7 +11,11 @@ const LoadingScreen = ({
   blockHeights,
   rowCount,
 }) => (
-  <Screen header={header} isCentered={Boolean(error)}>
+  <Screen
+    hasEntranceAnimation={false}
+    header={header}
+    isCentered={Boolean(error)}
+  >
     {error ? (
       <ErrorState error={error} onRetry={onRetry} title={errorTitle} />
     ) : (

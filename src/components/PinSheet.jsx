@@ -42,6 +42,7 @@ const PinSheet = ({
       <PinEntry
         cornerAction={
           <TextButton
+            isCompact
             isDisabled={isSending}
             label={t('common.cancel')}
             onPress={handleClose}

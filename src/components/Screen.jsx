@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors, spacing } from '../theme';
+import FadeIn from './FadeIn';
 import FocusedStatusBar from './FocusedStatusBar';
 import ScrollArea from './ScrollArea';
 
@@ -22,6 +23,7 @@ const Screen = ({
   isScrollable = true,
   isCentered = false,
   hasDarkHeader = false,
+  hasEntranceAnimation = true,
   contentStyle,
   children,
 }) => {
@@ -32,21 +34,23 @@ const Screen = ({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <FocusedStatusBar isOnDark={hasDarkHeader} />
       {header}
-      {isScrollable ? (
-        <ScrollArea
-          contentContainerStyle={[
-            styles.content,
-            isCentered && styles.centered,
-            !footer && { paddingBottom: bottom + spacing.xxl },
-            contentStyle,
-          ]}
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-        >
-          {children}
-        </ScrollArea>
-      ) : (
-        <View style={styles.screen}>{children}</View>
-      )}
+      <FadeIn isEnabled={hasEntranceAnimation} style={styles.body}>
+        {isScrollable ? (
+          <ScrollArea
+            contentContainerStyle={[
+              styles.content,
+              isCentered && styles.centered,
+              !footer && { paddingBottom: bottom + spacing.xxl },
+              contentStyle,
+            ]}
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          >
+            {children}
+          </ScrollArea>
+        ) : (
+          children
+        )}
+      </FadeIn>
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
           {footer}
@@ -60,6 +64,7 @@ export default Screen;
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.page, flex: 1 },
+  body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   centered: { justifyContent: 'center' },
   footer: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 
@@ -19,14 +19,14 @@ const ScreenHeader = ({ title, onBack }) => {
         label={t('common.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText
+      <CompactText
         align="center"
         role="heading"
         style={styles.title}
         variant="header"
       >
         {title}
-      </AppText>
+      </CompactText>
       <View style={styles.spacer} />
     </HeaderBar>
   );

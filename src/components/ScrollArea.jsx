@@ -5,7 +5,7 @@ import { RevealContext } from '../hooks/useRevealedMessage';
 import { spacing } from '../theme';
 
 /** A ScrollView that brings its error messages into view. */
-const ScrollArea = ({ children, ...scrollViewProps }) => {
+const ScrollArea = ({ style, children, ...scrollViewProps }) => {
   const viewportRef = useRef(null);
   const scrollViewRef = useRef(null);
   const scrollOffsetRef = useRef(0);
@@ -34,7 +34,11 @@ const ScrollArea = ({ children, ...scrollViewProps }) => {
   };
 
   return (
-    <View collapsable={false} ref={viewportRef} style={styles.viewport}>
+    <View
+      collapsable={false}
+      ref={viewportRef}
+      style={[styles.viewport, style]}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
@@ -52,5 +56,5 @@ const ScrollArea = ({ children, ...scrollViewProps }) => {
 export default ScrollArea;
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
+  viewport: { flexBasis: 0, flexGrow: 1, flexShrink: 1 },
 });

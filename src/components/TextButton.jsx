@@ -2,32 +2,40 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import AppText from './AppText';
+import CompactText from './CompactText';
 import Touchable from './Touchable';
 
+/** `isCompact` is for a slot that cannot grow with the text size. */
 const TextButton = ({
   label,
   color = 'link',
+  isCompact = false,
   isDisabled = false,
   style,
   ...touchableProps
-}) => (
-  <Touchable
-    disabled={isDisabled}
-    style={[styles.button, style]}
-    {...touchableProps}
-  >
-    <AppText
-      align="center"
-      color={isDisabled ? 'textSecondary' : color}
-      variant="strong"
+}) => {
+  const Label = isCompact ? CompactText : AppText;
+
+  return (
+    <Touchable
+      disabled={isDisabled}
+      style={[styles.button, !isCompact && styles.padded, style]}
+      {...touchableProps}
     >
-      {label}
-    </AppText>
-  </Touchable>
-);
+      <Label
+        align="center"
+        color={isDisabled ? 'textSecondary' : color}
+        variant="strong"
+      >
+        {label}
+      </Label>
+    </Touchable>
+  );
+};
 
 export default TextButton;
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+  button: { justifyContent: 'center' },
+  padded: { paddingHorizontal: spacing.xs },
 });

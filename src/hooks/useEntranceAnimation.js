@@ -1,22 +1,25 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { Animated, Easing } from 'react-native';
+
+import { isMotionReduced } from '../utils/motion';
 
 const DURATION_MS = 260;
 
-/** A value that goes from 0 to 1 after mount; at once under reduced motion. */
-export const useEntranceAnimation = () => {
-  const [progress] = useState(() => new Animated.Value(0));
+/** A value that goes from 0 to 1 after mount. It starts at 1 when disabled or under reduced motion. */
+export const useEntranceAnimation = (isEnabled = true) => {
+  const [isAnimated] = useState(() => isEnabled && !isMotionReduced());
+  const [progress] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
 
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
+    if (isAnimated) {
       Animated.timing(progress, {
         toValue: 1,
-        duration: isReduced ? 0 : DURATION_MS,
+        duration: DURATION_MS,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: true,
-      }).start(),
-    );
-  }, [progress]);
+      }).start();
+    }
+  }, [isAnimated, progress]);
 
   return progress;
 };

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../components/AppText';
 import Icon from '../components/Icon';
-import Touchable from '../components/Touchable';
 import { colors, shadows, spacing } from '../theme';
 import ScanTabButton from './ScanTabButton';
+import TabButton from './TabButton';
 
 const SCAN_BUTTON_INDEX = 2;
 
@@ -22,27 +21,20 @@ const TabBar = ({ state, navigation, insets }) => {
   const renderTab = (route, index) => {
     const { icon, labelKey } = TABS[route.name];
     const isSelected = index === state.index;
-    const color = isSelected ? 'primary' : 'textSecondary';
 
     return (
-      <Touchable
-        aria-selected={isSelected}
+      <TabButton
+        isSelected={isSelected}
         key={route.key}
+        label={t(labelKey)}
         onPress={() => navigation.navigate(route.name)}
-        role="tab"
-        style={styles.tab}
       >
-        <Icon color={colors[color]} name={icon} size={22} />
-        {/* As in the system's tab bars, labels keep their size so that all fit. */}
-        <AppText
-          allowFontScaling={false}
-          color={color}
-          style={!isSelected && styles.inactiveLabel}
-          variant="badge"
-        >
-          {t(labelKey)}
-        </AppText>
-      </Touchable>
+        <Icon
+          color={isSelected ? colors.primary : colors.textSecondary}
+          name={icon}
+          size={22}
+        />
+      </TabButton>
     );
   };
 
@@ -72,11 +64,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingTop: 6,
   },
-  tab: {
-    alignItems: 'center',
-    flex: 1,
-    gap: spacing.xs,
-    justifyContent: 'center',
-  },
-  inactiveLabel: { fontWeight: '500' },
 });

@@ -1,3 +1,7 @@
 export { colors, gradients, tones } from './colors';
 export { radii, shadows, sizes, spacing } from './layout';
-export { getMaxFontScale, typography } from './typography';
+export {
+  COMPACT_MAX_FONT_SCALE,
+  getMaxFontScale,
+  typography,
+} from './typography';

@@ -20,6 +20,9 @@ export const typography = {
   },
 };
 
+/** The largest scale at which "Cancelar" fits a keypad cell on a 320-point screen. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
+
 const MAX_FONT_SCALE = 2;
 // The largest size at which "$10,000.00" still fits on a 320-point screen.
 const MAX_SCALED_FONT_SIZE = 44;

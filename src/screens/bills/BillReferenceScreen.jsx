@@ -9,6 +9,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import ListGroup from '../../components/ListGroup';
 import Notice from '../../components/Notice';
 import OfflineNotice from '../../components/OfflineNotice';
+import ScanRow from '../../components/ScanRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import TextField from '../../components/TextField';
@@ -103,11 +104,9 @@ const BillReferenceScreen = ({ navigation, route }) => {
             title={t('bills.reference.hintTitle')}
           />
           {biller.acceptsScan && (
-            <Button
-              icon="maximize"
+            <ScanRow
               label={t('bills.scan.action')}
               onPress={() => navigation.navigate('BillScanner', { biller })}
-              variant="outline"
             />
           )}
         </Screen>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import CompactText from '../../components/CompactText';
 import FieldError from '../../components/FieldError';
 import { spacing } from '../../theme';
 
@@ -26,14 +26,14 @@ const ContactRow = ({ channel, contact, url }) => {
   return (
     <>
       <View style={styles.row}>
-        <AppText
+        <CompactText
           color="primary"
           selectable
           style={styles.contact}
           variant={textVariant}
         >
           {contact}
-        </AppText>
+        </CompactText>
         <Button
           icon={icon}
           label={t(`support.${channel}.action`)}

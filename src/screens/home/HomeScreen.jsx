@@ -61,7 +61,7 @@ const HomeScreen = () => {
     );
   }
   return (
-    <Screen header={header} onRefresh={refetch}>
+    <Screen hasEntranceAnimation={false} header={header} onRefresh={refetch}>
       <OfflineNotice />
       {error?.status && !isOffline && (
         <ErrorNotice

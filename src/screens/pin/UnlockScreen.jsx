@@ -33,6 +33,7 @@ const UnlockScreen = () => {
         cornerAction={
           sensorType && (
             <TextButton
+              isCompact
               label={t(`biometrics.${sensorType}.use`)}
               onPress={promptUnlock}
             />

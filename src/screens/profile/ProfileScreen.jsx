@@ -32,7 +32,7 @@ const ProfileScreen = () => {
   );
 
   return (
-    <Screen hasDarkHeader header={statusBarStrip}>
+    <Screen hasDarkHeader hasEntranceAnimation={false} header={statusBarStrip}>
       <BrandPanel style={styles.panel}>
         <Avatar isOnDark name={givenName} size={76} />
         <AppText

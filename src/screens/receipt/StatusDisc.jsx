@@ -1,29 +1,17 @@
-import { Animated, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Icon from '../../components/Icon';
-import { useEntranceAnimation } from '../../hooks/useEntranceAnimation';
+import ScaleIn from '../../components/ScaleIn';
 import { colors, radii, tones } from '../../theme';
 
 const SIZE = 72;
 
 /** The round status mark that overlaps the receipt's band. */
-const StatusDisc = ({ icon, tone }) => {
-  const scale = useEntranceAnimation().interpolate({
-    inputRange: [0, 1],
-    outputRange: [0.6, 1],
-  });
-
-  return (
-    <Animated.View
-      style={[
-        styles.disc,
-        { backgroundColor: tones[tone].foreground, transform: [{ scale }] },
-      ]}
-    >
-      <Icon color={colors.textOnDark} name={icon} size={30} />
-    </Animated.View>
-  );
-};
+const StatusDisc = ({ icon, tone }) => (
+  <ScaleIn style={[styles.disc, { backgroundColor: tones[tone].foreground }]}>
+    <Icon color={colors.textOnDark} name={icon} size={30} />
+  </ScaleIn>
+);
 
 export default StatusDisc;
 

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
+import ScaleIn from '../../components/ScaleIn';
 import Screen from '../../components/Screen';
 import UsernameCard from '../../components/UsernameCard';
 import { spacing } from '../../theme';
@@ -30,7 +31,9 @@ const RegisteredScreen = ({ navigation, route }) => {
       header={<View style={{ height: top }} />}
     >
       <View style={styles.heading} tabIndex={0}>
-        <IconTile icon="check" isRound size={72} tone="success" />
+        <ScaleIn>
+          <IconTile icon="check" isRound size={72} tone="success" />
+        </ScaleIn>
         <AppText align="center" role="heading" variant="title">
           {t('register.success.title')}
         </AppText>

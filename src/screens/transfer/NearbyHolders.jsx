@@ -38,7 +38,7 @@ const NearbyHolders = () => {
   }
   return (
     <>
-      <RadarMap holders={holders} position={position} />
+      <RadarMap holders={holders} isSearching position={position} />
       {!holders && (
         <>
           <SectionTitle title={t('radar.searching')} />

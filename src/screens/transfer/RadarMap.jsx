@@ -9,11 +9,12 @@ import { listVisibleTiles } from '../../components/map/projection';
 import { useAdapters } from '../../hooks/useAdapters';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { layOutMarkers, MARKER_SIZE, METERS_PER_POINT } from './radarLayout';
+import RadarPulse from './RadarPulse';
 
 const RING_RADII_METERS = [200, 100, 50];
 
 /** A picture of the list: streets where tiles are bundled, range rings and holders. */
-const RadarMap = ({ position, holders = [] }) => {
+const RadarMap = ({ position, holders = [], isSearching = false }) => {
   const { t } = useTranslation();
   const { StreetMap } = useAdapters().views;
   const [size, setSize] = useState();
@@ -53,6 +54,9 @@ const RadarMap = ({ position, holders = [] }) => {
             />
           ))}
         </Svg>
+        {isSearching && (
+          <RadarPulse radius={RING_RADII_METERS[0] / METERS_PER_POINT} />
+        )}
         <View style={[styles.marker, styles.ownMarker]} />
         {layOutMarkers(holders).map(({ alias, x, y }, index) => (
           <View

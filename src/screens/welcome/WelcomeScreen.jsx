@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import BrandPanel from '../../components/BrandPanel';
 import Button from '../../components/Button';
+import FadeIn from '../../components/FadeIn';
 import FocusedStatusBar from '../../components/FocusedStatusBar';
 import LogoTile from '../../components/LogoTile';
 import TextButton from '../../components/TextButton';
@@ -38,7 +39,7 @@ const WelcomeScreen = ({ navigation }) => {
     >
       <FocusedStatusBar isOnDark />
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
-        <View style={styles.brand}>
+        <FadeIn style={styles.brand}>
           <LogoTile />
           <AppText
             color="textOnDark"
@@ -51,7 +52,7 @@ const WelcomeScreen = ({ navigation }) => {
           <AppText align="center" color="textOnDark">
             {t('welcome.tagline')}
           </AppText>
-        </View>
+        </FadeIn>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
           <FeatureCard
             icon={icon}
