@@ -27,7 +27,17 @@ LAYERS = [
     {"auth", "notifications", "partners", "users"},
     {"idempotency", "outbox"},
     {"attempts", "clock", "columns", "config", "crypto", "curp", "database", "errors"}
-    | {"audit", "batching", "folios", "logs", "schemas", "secret_key", "text", "__init__"},
+    | {
+        "audit",
+        "batching",
+        "folios",
+        "logs",
+        "paging",
+        "schemas",
+        "secret_key",
+        "text",
+        "__init__",
+    },
 ]
 LAYER_INDEXES = {name: index for index, names in enumerate(LAYERS) for name in names}
 MODULES = {

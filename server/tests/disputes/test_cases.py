@@ -3,7 +3,8 @@ from functools import partial
 
 import pytest
 
-from cauce.disputes.service import MAX_OPEN_CASE_COUNT, PAGE_SIZE
+from cauce.disputes.service import MAX_OPEN_CASE_COUNT
+from cauce.paging import PAGE_SIZE
 from tests.support.cases import answer_case, create_case, create_debit, open_case
 from tests.support.clients import call_concurrently, get_refusal, get_result
 from tests.support.factories import create_holder, freeze_account

@@ -4,7 +4,8 @@ from datetime import timedelta
 import pytest
 
 from cauce.notifications.models import NotificationType
-from cauce.notifications.service import PAGE_SIZE, erase_notifications, record_notification
+from cauce.notifications.service import erase_notifications, record_notification
+from cauce.paging import PAGE_SIZE
 from tests.support.clients import call_concurrently, generate_key, get_refusal, get_result
 from tests.support.factories import (
     create_deposit,

@@ -11,10 +11,10 @@ from cauce.folios import insert_with_folio
 from cauce.ledger.accounts import lock_account
 from cauce.ledger.history import get_movement
 from cauce.ledger.models import movements
+from cauce.paging import PAGE_QUERY_LIMIT, split_page
 
 FOLIO_PREFIX = "R-"
 MAX_OPEN_CASE_COUNT = 20
-PAGE_SIZE = 20
 
 _cases = dispute_cases.c
 _IS_OWNED = _cases.user_id == bindparam("user_id")
@@ -36,7 +36,7 @@ _SELECT_SUMMARIES = (
     .join_from(dispute_cases, movements, movements.c.id == _cases.movement_id)
     .where(_IS_OWNED)
     .order_by(_cases.id.desc())
-    .limit(PAGE_SIZE + 1)
+    .limit(PAGE_QUERY_LIMIT)
 )
 
 
@@ -91,8 +91,8 @@ def list_cases(transaction: Transaction, user_id: str, filters: CaseFilter) -> C
     if filters.movement_id:
         statement = statement.where(_cases.movement_id == filters.movement_id)
     items = transaction.fetch_models(CaseSummary, statement, {"user_id": user_id})
-    next_cursor = items[PAGE_SIZE - 1].id if len(items) > PAGE_SIZE else None
-    return CasePage(items=items[:PAGE_SIZE], next_cursor=next_cursor)
+    page, next_cursor = split_page(items, lambda case: case.id)
+    return CasePage(items=page, next_cursor=next_cursor)
 
 
 def count_open_cases(transaction: Transaction, user_id: str) -> int:

@@ -8,9 +8,9 @@ from cauce.gift_cards.inventory import CODE_PURPOSE, assign_code, get_offered_br
 from cauce.gift_cards.models import gift_card_brands, gift_codes
 from cauce.gift_cards.schemas import GiftCard, GiftCardPage, RevealedGiftCode
 from cauce.ledger.accounts import LockedAccount, require_not_frozen
-from cauce.ledger.history import PAGE_SIZE
 from cauce.ledger.models import MovementStatus, MovementType, movements
 from cauce.ledger.postings import NewMovement, post_debit
+from cauce.paging import PAGE_QUERY_LIMIT, split_page
 
 _IS_OWNED = gift_codes.c.account_id == bindparam("account_id")
 _IS_GIFT_CARD = gift_codes.c.movement_id == bindparam("gift_card_id")
@@ -35,7 +35,7 @@ _SELECT_GIFT_CARD = _SELECT_GIFT_CARDS.where(_IS_GIFT_CARD)
 _SELECT_FIRST_PAGE = (
     _SELECT_GIFT_CARDS.where(_IS_PAID)
     .order_by(gift_codes.c.movement_id.desc())
-    .limit(PAGE_SIZE + 1)
+    .limit(PAGE_QUERY_LIMIT)
 )
 _SELECT_NEXT_PAGE = _SELECT_FIRST_PAGE.where(gift_codes.c.movement_id < bindparam("cursor"))
 _SELECT_CODE = select(gift_codes.c.encrypted_code).join(movements).where(_IS_GIFT_CARD, _IS_PAID)
@@ -64,8 +64,8 @@ def list_gift_cards(transaction: Transaction, account_id: str, cursor: str | Non
     statement = _SELECT_NEXT_PAGE if cursor else _SELECT_FIRST_PAGE
     parameters = {"account_id": account_id, "cursor": cursor}
     items = transaction.fetch_models(GiftCard, statement, parameters)
-    next_cursor = items[PAGE_SIZE - 1].id if len(items) > PAGE_SIZE else None
-    return GiftCardPage(items=items[:PAGE_SIZE], next_cursor=next_cursor)
+    page, next_cursor = split_page(items, lambda gift_card: gift_card.id)
+    return GiftCardPage(items=page, next_cursor=next_cursor)
 
 
 def reveal_gift_code(

@@ -14,8 +14,7 @@ from cauce.notifications.schemas import (
     NotificationPage,
     NotificationValues,
 )
-
-PAGE_SIZE = 20
+from cauce.paging import PAGE_QUERY_LIMIT, split_page
 
 _IS_OWNED = notifications.c.user_id == bindparam("owner_id")
 _IS_MARKER_OWNED = read_markers.c.user_id == bindparam("owner_id")
@@ -34,7 +33,7 @@ _SELECT_PAGE = (
         notifications.c.sequence < bindparam("before"),
     )
     .order_by(notifications.c.sequence.desc())
-    .limit(PAGE_SIZE + 1)
+    .limit(PAGE_QUERY_LIMIT)
 )
 _DELETE_NOTIFICATIONS = delete(notifications).where(_IS_OWNED)
 _DELETE_MARKER = delete(read_markers).where(_IS_MARKER_OWNED)
@@ -104,10 +103,10 @@ def list_notifications(
             is_read=row.is_read,
             created_at=row.created_at,
         )
-        for row in rows[:PAGE_SIZE]
+        for row in rows
     ]
-    next_cursor = str(items[-1].sequence) if len(rows) > PAGE_SIZE else None
-    return NotificationPage(items=items, next_cursor=next_cursor)
+    page, next_cursor = split_page(items, lambda notification: str(notification.sequence))
+    return NotificationPage(items=page, next_cursor=next_cursor)
 
 
 def get_inbox_status(transaction: Transaction, user_id: str) -> InboxStatus:
