@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
 from pathlib import Path
 
-from cauce.clock import PROGRAM_TIME_ZONE
+from cauce.clock import get_program_day
 
 
 class AdjustableClock:
@@ -16,7 +16,7 @@ class AdjustableClock:
         return datetime.now(UTC) + timedelta(seconds=self._offset_seconds)
 
     def get_today(self) -> date:
-        return self.now().astimezone(PROGRAM_TIME_ZONE).date()
+        return get_program_day(self.now())
 
     def advance_time(self, seconds: int) -> None:
         self._offset_seconds += seconds

@@ -17,6 +17,11 @@ class SystemClock:
         return datetime.now(UTC)
 
 
+def get_program_day(instant: datetime) -> date:
+    """Return the day of `instant` in Mexico City."""
+    return instant.astimezone(PROGRAM_TIME_ZONE).date()
+
+
 def get_day_start(day: date) -> datetime:
     """Return the first instant of `day` in Mexico City, in UTC."""
     return datetime.combine(day, time.min, PROGRAM_TIME_ZONE).astimezone(UTC)

@@ -14,7 +14,7 @@ from cauce.cards.credentials import (
 )
 from cauce.cards.models import LockReason, cards
 from cauce.cards.schemas import Card, RevealedCard
-from cauce.clock import PROGRAM_TIME_ZONE
+from cauce.clock import get_program_day
 from cauce.database import Transaction
 from cauce.errors import DomainError, ErrorCode
 from cauce.ledger.accounts import LockedAccount, lock_account, require_not_frozen
@@ -66,7 +66,7 @@ def issue_card(transaction: Transaction, account_id: str) -> Card:
             "pan_hash": hash_pan(transaction, pan),
             "encrypted_pan": transaction.keyring.encrypt(PAN_PURPOSE, pan),
             "last4": pan[-4:],
-            "expires_on": compute_expiry_date(_get_today(transaction)),
+            "expires_on": compute_expiry_date(get_program_day(transaction.now)),
             "reveal_count": 0,
             "cvv_failure_count": 0,
         }
@@ -102,7 +102,7 @@ def reveal_card(transaction: Transaction, account: LockedAccount) -> RevealedCar
         reveal_count += 1
         cvv = derive_cvv(transaction.keyring, account.id, reveal_count)
 
-    today = _get_today(transaction)
+    today = get_program_day(transaction.now)
     expires_on = card.expires_on if card.expires_on > today else compute_expiry_date(today)
     cvv_expires_at = transaction.now + CVV_LIFETIME
     update_card(
@@ -118,7 +118,3 @@ def reveal_card(transaction: Transaction, account: LockedAccount) -> RevealedCar
         cvv=cvv,
         cvv_expires_at=cvv_expires_at,
     )
-
-
-def _get_today(transaction: Transaction) -> date:
-    return transaction.now.astimezone(PROGRAM_TIME_ZONE).date()

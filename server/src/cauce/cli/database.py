@@ -5,7 +5,7 @@ from typing import Annotated
 import typer
 
 from cauce.cli.support import DAY_FORMATS, exit_with_error, open_command_database, report_errors
-from cauce.clock import PROGRAM_TIME_ZONE
+from cauce.clock import get_program_day
 from cauce.config import load_settings
 from cauce.migrations.runner import migrate_database
 from cauce.workflows.backup import create_backup
@@ -48,7 +48,7 @@ def print_settlement_report(
 ) -> None:
     """Print as CSV what each partner, biller, brand and program is owed, or owes, for a day."""
     with open_command_database() as database, database.begin_read() as transaction:
-        today = transaction.now.astimezone(PROGRAM_TIME_ZONE).date()
+        today = get_program_day(transaction.now)
         if day.date() > today:
             exit_with_error(f"DATE {day.date()} is in the future")
         if day.date() == today:

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, delete, insert, select
 
 from cauce.attempts import AttemptLimit
 from cauce.auth.identities import find_user_id, lock_identity
-from cauce.clock import PROGRAM_TIME_ZONE
+from cauce.clock import get_program_day
 from cauce.crypto import generate_digits
 from cauce.database import Transaction
 from cauce.errors import CommittingError, ErrorCode
@@ -67,7 +67,7 @@ def send_email_code(
     """Queue a new code for `email`. Past the channel's daily limit, keep the last one."""
     local_part, _, domain = email.rpartition("@")
     masked_email = f"{local_part[:1]}***@{domain}"
-    day = transaction.now.astimezone(PROGRAM_TIME_ZONE).date()
+    day = get_program_day(transaction.now)
     if not DAILY_EMAIL_LIMIT.count_attempt(transaction, f"{curp} {channel} {day}").is_allowed:
         return CodeDelivery(masked_email=masked_email, email_status=EmailStatus.DAILY_LIMIT_REACHED)
     code = _replace_code(transaction, curp, channel, email)

@@ -1,12 +1,11 @@
 """Transfers between holders, and their limits."""
 
 from dataclasses import dataclass
-from datetime import date
 from functools import cache
 
 from sqlalchemy import Executable, bindparam, case, select
 
-from cauce.clock import PROGRAM_TIME_ZONE
+from cauce.clock import get_program_day
 from cauce.database import Transaction, build_insert
 from cauce.errors import DomainError, ErrorCode
 from cauce.ledger.accounts import LockedAccount, lock_accounts, require_debit_allowed
@@ -78,17 +77,13 @@ def send_transfer(transaction: Transaction, parties: TransferParties, amount_cen
 
 
 def get_transfer_limits(transaction: Transaction, account_id: str) -> TransferLimits:
-    parameters = {"account_id": account_id, "day": _get_today(transaction)}
+    parameters = {"account_id": account_id, "day": get_program_day(transaction.now)}
     sent_cents = transaction.execute(_SELECT_DAILY_TOTAL, parameters).scalar() or 0
     return TransferLimits(
         transfer_limit_cents=TRANSFER_LIMIT_CENTS,
         daily_limit_cents=DAILY_LIMIT_CENTS,
         remaining_today_cents=DAILY_LIMIT_CENTS - sent_cents,
     )
-
-
-def _get_today(transaction: Transaction) -> date:
-    return transaction.now.astimezone(PROGRAM_TIME_ZONE).date()
 
 
 def _consume_limits(transaction: Transaction, sender: LockedAccount, amount_cents: int) -> None:
@@ -101,7 +96,11 @@ def _consume_limits(transaction: Transaction, sender: LockedAccount, amount_cent
         )
     total_cents = transaction.execute(
         _build_total_increment(transaction.connection.dialect.name),
-        {"account_id": sender.id, "day": _get_today(transaction), "total_cents": amount_cents},
+        {
+            "account_id": sender.id,
+            "day": get_program_day(transaction.now),
+            "total_cents": amount_cents,
+        },
     ).scalar_one()
     if total_cents > DAILY_LIMIT_CENTS:
         remaining_cents = DAILY_LIMIT_CENTS - (total_cents - amount_cents)
