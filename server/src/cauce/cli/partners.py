@@ -28,7 +28,7 @@ def create_partner(
     """Create a partner, and print its id and API key as JSON. The key is shown only once."""
     with open_command_database() as database, database.begin_write() as transaction:
         credentials = service.create_partner(transaction, partner_type, name, max_withdraw_cents)
-    typer.echo(credentials.model_dump_json())
+    print_json_line(credentials)
 
 
 def list_partners() -> None:
@@ -48,7 +48,7 @@ def rotate_partner_key(
     """Replace a partner's API key, and print its id and new key as JSON."""
     with open_command_database() as database, database.begin_write() as transaction:
         credentials = keys.rotate_api_key(transaction, partner_id, timedelta(hours=overlap_hours))
-    typer.echo(credentials.model_dump_json())
+    print_json_line(credentials)
 
 
 def revoke_partner_key(partner_id: PartnerIdArgument) -> None:

@@ -2,6 +2,7 @@ from typing import Annotated
 
 import typer
 
+from cauce.cli.output import print_json_line
 from cauce.cli.support import open_command_database
 from cauce.workflows import unresolved
 
@@ -10,7 +11,7 @@ def list_unresolved_movements() -> None:
     """Print each movement that awaits a partner's outcome as a JSON line, oldest first."""
     with open_command_database() as database, database.begin_read() as transaction:
         for movement in unresolved.list_unresolved_movements(transaction):
-            typer.echo(movement.model_dump_json())
+            print_json_line(movement)
 
 
 def settle_movement(
@@ -27,4 +28,4 @@ def settle_movement(
         movement = unresolved.settle_movement(
             transaction, folio, delivered_cents, confirmation_number
         )
-    typer.echo(movement.model_dump_json())
+    print_json_line(movement)
