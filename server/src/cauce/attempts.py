@@ -73,7 +73,7 @@ class AttemptLimit:
     lockout: timedelta | None = None
 
     def count_attempt(self, transaction: Transaction, subject: str) -> Attempt:
-        """Count one attempt. The row stays locked, so concurrent attempts take turns."""
+        """Count one attempt. The row stays locked, so concurrent attempts are serialized."""
         key = self._hash_subject(transaction, subject)
         attempt_count, resets_at = transaction.execute(
             _build_increment(transaction.connection.dialect.name),

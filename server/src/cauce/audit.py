@@ -18,7 +18,7 @@ audit_events = Table(
     Column("operator", Text, nullable=False),
     Column("command", Text, nullable=False),
     Column("arguments", JSON, nullable=False),
-    # NULL while the command runs, and for good if its process is killed.
+    # NULL while the command runs, and permanently if its process is killed.
     Column("exit_status", Integer),
 )
 

@@ -12,7 +12,6 @@ from cauce.notifications.push import HttpPushSender
 class Gateways:
     mailer: Mailer
     push_sender: HttpPushSender | None = None
-
     biller: BillerGateway | None = None
 
 

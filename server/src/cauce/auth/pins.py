@@ -16,7 +16,7 @@ from cauce.users.models import users
 MAX_PIN_FAILURE_COUNT = 5
 HASH_PURPOSE = "pin"
 
-# The row lock makes concurrent guesses take turns.
+# The row lock serializes concurrent guesses.
 _LOCK_PIN_STATE = (
     select(users.c.pin_hash, sessions.c.pin_failure_count)
     .join_from(sessions, users)

@@ -12,7 +12,7 @@ from cauce.auth.schemas import (
     LoginResult,
     LogoutBody,
     PasswordChangeBody,
-    PinBody,
+    PinChangeBody,
     RefreshBody,
     RefreshResult,
     SignedInPhoneList,
@@ -55,7 +55,7 @@ async def sign_out(body: LogoutBody, request: Request, database: RequestDatabase
 
 
 @router.put("/me/pin", status_code=204)
-async def set_pin(body: PinBody, holder: Holder) -> None:
+async def set_pin(body: PinChangeBody, holder: Holder) -> None:
     check = await _check_holder_password(holder, body.password) if body.password else None
     await holder.database.run_write_transaction(service.set_pin, holder.token, body.pin, check)
 

@@ -57,7 +57,7 @@ class LogoutBody(ApiModel):
     refresh_token: OpaqueToken
 
 
-class PinBody(ApiModel):
+class PinChangeBody(ApiModel):
     pin: Pin
     password: Password | None = None
 

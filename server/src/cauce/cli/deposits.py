@@ -14,7 +14,7 @@ def cancel_deposit(
     program: Annotated[str, typer.Option(help="As in the imported file.")],
     period: Annotated[str, typer.Option(help="As in the imported file.")],
 ) -> None:
-    """Cancel an uncollected deposit for good: importing it again does not restore it."""
+    """Cancel an uncollected deposit permanently: importing it again does not restore it."""
     cancel = partial(
         cancellation.cancel_deposit, program=replace_dashes(program), period=replace_dashes(period)
     )

@@ -31,7 +31,7 @@ gift_card_brands = Table(
     Column("id", ID_TYPE, primary_key=True),
     Column("name", Text, nullable=False),
     Column("category", ENUM_TYPE, nullable=False),
-    # "#RRGGBB", the ground of the brand's tile.
+    # "#RRGGBB", the background of the brand's tile.
     Column("color", String(7), nullable=False),
     # A list of distinct integers in ascending order.
     Column("denominations_cents", JSON, nullable=False),
