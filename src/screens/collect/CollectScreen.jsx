@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
+import GoHomeButton from '../../components/GoHomeButton';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
 import OfflineNotice from '../../components/OfflineNotice';
@@ -24,7 +25,7 @@ const FINAL_REFUSALS = [
   'deposit_expired',
 ];
 
-const CollectScreen = ({ navigation, route }) => {
+const CollectScreen = ({ route }) => {
   const { t } = useTranslation();
   const { id, program, period, amountCents, expiresAt } = route.params.deposit;
   const availableCents = useAvailableCents();
@@ -41,7 +42,7 @@ const CollectScreen = ({ navigation, route }) => {
       onPress={() => sendRequest({ depositId: id })}
     />
   ) : (
-    <Button label={t('common.goHome')} onPress={() => navigation.popToTop()} />
+    <GoHomeButton />
   );
 
   return (

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
 import ErrorState from '../../components/ErrorState';
+import GoHomeButton from '../../components/GoHomeButton';
 import Skeleton from '../../components/Skeleton';
 
 /** What follows the rows, or stands in for them: loading, error or empty. */
@@ -13,7 +13,6 @@ const ListStatus = ({
   onClearFilter,
 }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   if (!rows) {
     return error ? (
@@ -52,13 +51,7 @@ const ListStatus = ({
     />
   ) : (
     <EmptyState
-      action={
-        <Button
-          label={t('common.goHome')}
-          onPress={() => navigation.navigate('Home')}
-          variant="outline"
-        />
-      }
+      action={<GoHomeButton variant="outline" />}
       icon="inbox"
       message={t('movements.emptyMessage')}
       title={t('movements.emptyTitle')}

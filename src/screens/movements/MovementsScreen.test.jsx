@@ -40,6 +40,17 @@ it('discards the page of a filter that changed during its load', async () => {
   expect(screen.queryByText(benefitMovement.counterparty)).toBeNull();
 });
 
+it('leads from the empty list to Home, also a second time', async () => {
+  fakes.api.setResponse('GET /movements', createPage());
+  await openMovements();
+  await pressButton('Ir al inicio');
+  await pressControl('tab', 'Movimientos');
+
+  await pressButton('Ir al inicio');
+
+  expect(screen.getByRole('tab', { name: 'Inicio' })).toBeSelected();
+});
+
 it('lists a movement under its day in the time zone of the phone', async () => {
   jest.setSystemTime(new Date('2027-02-10T18:00:00Z'));
   fakes.api.setResponse(
