@@ -1,5 +1,5 @@
 /** The centre of the bundled map. */
-export const SAMPLE_POSITION = { lat: 20.736, lng: -103.412 };
+const SAMPLE_POSITION = { lat: 20.736, lng: -103.412 };
 
 const createFix = (position, accuracyMeters = 10) => ({
   position: { ...position, accuracyMeters },

@@ -1,7 +1,7 @@
 import { api, createSuccessHandler } from './api';
 
 // POST /card/reveal is absent on purpose: usePinRequest keeps it out of the store.
-export const cardApi = api.injectEndpoints({
+const cardApi = api.injectEndpoints({
   endpoints: build => ({
     getCard: build.query({ query: () => ({ url: '/card' }) }),
     setCardLocked: build.mutation({

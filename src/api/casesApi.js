@@ -1,18 +1,12 @@
 import { api } from './api';
+import { createPagedQuery } from './paging';
 
-export const casesApi = api
+const casesApi = api
   .enhanceEndpoints({ addTagTypes: ['Cases'] })
   .injectEndpoints({
     endpoints: build => ({
       getCases: build.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: '',
-          getNextPageParam: ({ nextCursor }) => nextCursor,
-        },
-        query: ({ pageParam: cursor }) => ({
-          url: '/cases',
-          params: { cursor: cursor || undefined },
-        }),
+        ...createPagedQuery('/cases'),
         providesTags: ['Cases'],
       }),
       findOpenCase: build.query({

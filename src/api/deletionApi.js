@@ -1,7 +1,7 @@
 import { userUpdated } from '../store/sessionSlice';
 import { api, createSuccessHandler } from './api';
 
-export const deletionApi = api.injectEndpoints({
+const deletionApi = api.injectEndpoints({
   endpoints: build => ({
     getDeletion: build.query({
       query: () => ({ url: '/me/deletion' }),

@@ -1,4 +1,5 @@
 import { api, createMoneyCall } from './api';
+import { createPagedQuery } from './paging';
 
 // The reveal of a code is absent on purpose: usePinRequest keeps it out of the store.
 export const giftCardsApi = api.injectEndpoints({
@@ -12,16 +13,7 @@ export const giftCardsApi = api.injectEndpoints({
     buyGiftCard: build.mutation({
       query: call => createMoneyCall('/giftcards', call),
     }),
-    getGiftCards: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: ({ nextCursor }) => nextCursor,
-      },
-      query: ({ pageParam: cursor }) => ({
-        url: '/giftcards',
-        params: { cursor: cursor || undefined },
-      }),
-    }),
+    getGiftCards: build.infiniteQuery(createPagedQuery('/giftcards')),
     getGiftCard: build.query({
       query: giftCardId => ({ url: `/giftcards/${giftCardId}` }),
     }),

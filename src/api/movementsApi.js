@@ -1,5 +1,6 @@
 import { movementPageReceived } from '../store/offlineCacheSlice';
 import { api, createSuccessHandler } from './api';
+import { createPagedQuery } from './paging';
 
 /** @typedef {{type?: string, from?: string, to?: string}} MovementFilter */
 
@@ -8,14 +9,7 @@ const hasFilter = filter => Object.values(filter).some(Boolean);
 export const movementsApi = api.injectEndpoints({
   endpoints: build => ({
     getMovements: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: ({ nextCursor }) => nextCursor,
-      },
-      query: ({ queryArg: filter, pageParam: cursor }) => ({
-        url: '/movements',
-        params: { ...filter, cursor: cursor || undefined },
-      }),
+      ...createPagedQuery('/movements'),
       transformResponse: (page, { serverTimeMs }) => ({
         ...page,
         fetchedAt: serverTimeMs,

@@ -1,19 +1,13 @@
 import { inboxStatusReceived } from '../store/notificationsSlice';
 import { api, createSuccessHandler } from './api';
+import { createPagedQuery } from './paging';
 
 export const notificationsApi = api
   .enhanceEndpoints({ addTagTypes: ['Notifications'] })
   .injectEndpoints({
     endpoints: build => ({
       getNotifications: build.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: '',
-          getNextPageParam: ({ nextCursor }) => nextCursor,
-        },
-        query: ({ pageParam: cursor }) => ({
-          url: '/notifications',
-          params: { cursor: cursor || undefined },
-        }),
+        ...createPagedQuery('/notifications'),
         providesTags: ['Notifications'],
       }),
       pollNotifications: build.mutation({

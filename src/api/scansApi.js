@@ -1,6 +1,6 @@
 import { api } from './api';
 
-export const scansApi = api.injectEndpoints({
+const scansApi = api.injectEndpoints({
   endpoints: build => ({
     resolveScan: build.mutation({
       query: payload => ({ method: 'POST', url: '/scans', data: { payload } }),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetMovementsInfiniteQuery } from '../../api/movementsApi';
+import { listPageItems } from '../../api/paging';
 import PagedListScreen from '../../components/PagedListScreen';
 import { groupByDay } from '../movements/groupByDay';
 import MovementListRow from '../movements/MovementListRow';
@@ -11,7 +12,7 @@ const getRowKey = ({ movement }) => movement.id;
 const CardPurchasesScreen = () => {
   const { t } = useTranslation();
   const query = useGetMovementsInfiniteQuery({ type: 'cardPurchase' });
-  const movements = query.data?.pages.flatMap(({ items }) => items);
+  const movements = listPageItems(query.data?.pages);
 
   return (
     <PagedListScreen

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGetCasesInfiniteQuery } from '../../api/casesApi';
+import { listPageItems } from '../../api/paging';
 import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
 import OfflineNotice from '../../components/OfflineNotice';
@@ -40,7 +41,7 @@ const CasesScreen = ({ navigation }) => {
       ListHeaderComponentStyle={styles.header}
       query={query}
       renderItem={renderRow}
-      rows={query.data?.pages.flatMap(({ items }) => items)}
+      rows={listPageItems(query.data?.pages)}
       title={t('cases.title')}
     />
   );

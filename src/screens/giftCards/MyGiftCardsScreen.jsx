@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetGiftCardsInfiniteQuery } from '../../api/giftCardsApi';
+import { listPageItems } from '../../api/paging';
 import PagedListScreen from '../../components/PagedListScreen';
 import GiftCardRow from './GiftCardRow';
 
@@ -24,7 +25,7 @@ const MyGiftCardsScreen = () => {
       keyExtractor={getRowKey}
       query={query}
       renderItem={renderRow}
-      rows={query.data?.pages.flatMap(({ items }) => items)}
+      rows={listPageItems(query.data?.pages)}
       title={t('giftCards.mine')}
     />
   );

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useGetMovementsInfiniteQuery } from '../../api/movementsApi';
+import { getPagingState, listPageItems } from '../../api/paging';
 import {
   selectCachedHome,
   selectCachedMovementPage,
@@ -34,34 +35,24 @@ const useStoredPage = () => {
 export const useMovementList = filter => {
   const isFiltered = Boolean(filter.category || filter.dayRange);
   const storedPage = useStoredPage();
+  const query = useGetMovementsInfiniteQuery(getFilterParams(filter));
   // Unlike `data`, `currentData` never holds the previous filter's pages.
-  const {
-    currentData,
-    error,
-    fetchNextPage,
-    hasNextPage,
-    isFetchNextPageError,
-    isFetching,
-    refetch,
-  } = useGetMovementsInfiniteQuery(getFilterParams(filter));
+  const { currentData, hasNextPage, isFetching } = query;
 
   const { rows, fetchedAt } = useMemo(() => {
     const pages =
       currentData?.pages ?? (storedPage && !isFiltered ? [storedPage] : null);
     return {
-      rows: pages && groupByDay(pages.flatMap(({ items }) => items)),
+      rows: pages && groupByDay(listPageItems(pages)),
       fetchedAt: pages?.[0].fetchedAt,
     };
   }, [currentData, isFiltered, storedPage]);
 
   return {
-    error: isFetching ? undefined : error,
+    ...getPagingState(query),
     fetchedAt,
     isFiltered,
     isLoadingMore: isFetching && (hasNextPage || !currentData),
-    loadNextPage: () => hasNextPage && !isFetching && !error && fetchNextPage(),
-    refetch,
-    retryRequest: isFetchNextPageError ? fetchNextPage : refetch,
     rows,
   };
 };

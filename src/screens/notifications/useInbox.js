@@ -6,6 +6,7 @@ import {
   useGetNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../api/notificationsApi';
+import { getPagingState, listPageItems } from '../../api/paging';
 import { selectInboxStatus } from '../../store/notificationsSlice';
 
 /** The inbox's rows. Loading marks them as read; they look new until the screen closes. */
@@ -28,24 +29,19 @@ export const useInbox = () => {
 
   const rows = useMemo(
     () =>
-      pages
-        ?.flatMap(({ items }) => items)
-        .map((notification, index, items) => ({
-          notification,
-          isNew: notification.sequence > readSequenceAtOpen,
-          isFirstOfDay:
-            index === 0 ||
-            !isSameDay(items[index - 1].createdAt, notification.createdAt),
-        })),
+      listPageItems(pages)?.map((notification, index, items) => ({
+        notification,
+        isNew: notification.sequence > readSequenceAtOpen,
+        isFirstOfDay:
+          index === 0 ||
+          !isSameDay(items[index - 1].createdAt, notification.createdAt),
+      })),
     [pages, readSequenceAtOpen],
   );
 
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.error;
   return {
-    error: query.isFetching ? undefined : query.error,
+    ...getPagingState(query),
     isLoadingMore: query.isFetchingNextPage,
-    loadNextPage: () => canLoadMore && query.fetchNextPage(),
-    refetch: query.refetch,
     rows,
   };
 };
