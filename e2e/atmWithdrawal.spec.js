@@ -18,7 +18,7 @@ test.beforeEach(async ({ phone, simulator }) => {
   await phone.openSignedIn(holder);
 });
 
-const dispense = async (session, dispensedCents) => {
+const serveOrder = async (session, dispensedCents) => {
   await atm.takeOrder(session);
   return atm.reportDispense(session, dispensedCents);
 };
@@ -32,7 +32,7 @@ test('names the ATM and debits the dispensed cash', async ({ phone }) => {
   await confirmAmount(phone, holder, '2000');
   await expect(phone.getText('Espera frente al cajero.')).toBeVisible();
 
-  const { folio } = await dispense(session, 200_000);
+  const { folio } = await serveOrder(session, 200_000);
 
   await expectHeading(phone, 'Retiraste efectivo');
   await expect(phone.getText(folio)).toBeVisible();
@@ -45,7 +45,7 @@ test('says what was asked, delivered and charged after a partial dispense', asyn
 }) => {
   const session = await orderAtmCash(phone, holder, atm, '2000');
 
-  await dispense(session, 150_000);
+  await serveOrder(session, 150_000);
 
   await expect(
     phone.getText(
@@ -59,7 +59,7 @@ test('says what was asked, delivered and charged after a partial dispense', asyn
 test('charges nothing when the ATM dispenses nothing', async ({ phone }) => {
   const session = await orderAtmCash(phone, holder, atm, '2000');
 
-  await dispense(session, 0);
+  await serveOrder(session, 0);
 
   await expectHeading(phone, 'El cajero no entregó efectivo');
   await phone.pressButton('Listo');

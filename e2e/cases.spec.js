@@ -1,9 +1,9 @@
+import { openProfileRow } from './accountFlows';
 import { dropResponses, expectBalance, expectHeading, openTab } from './flows';
 import { expect, test } from './support';
 import {
   chooseReason,
   leaveCase,
-  openProfileRow,
   openWithdrawalReceipt,
   readFolio,
   reportProblem,

@@ -1,8 +1,8 @@
+import { openProfileRow } from './accountFlows';
 import { expectBalance, expectHeading, issueStoreToken } from './flows';
 import { expect, test } from './support';
 import {
   leaveCase,
-  openProfileRow,
   openWithdrawalReceipt,
   readFolio,
   reportProblem,

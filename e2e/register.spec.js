@@ -1,3 +1,4 @@
+import { expectText, submitField } from './accountFlows';
 import { expect, test } from './support';
 
 const PASSWORD = 'Jacaranda57';
@@ -9,11 +10,6 @@ const acceptDocuments = async phone => {
   await phone.pressButton('Registrarme');
   await phone.page.getByRole('checkbox', { name: 'términos' }).click();
   await phone.page.getByRole('checkbox', { name: 'privacidad' }).click();
-  await phone.pressButton('Continuar');
-};
-
-const submitField = async (phone, label, value) => {
-  await phone.getField(label).fill(value);
   await phone.pressButton('Continuar');
 };
 
@@ -45,8 +41,6 @@ const submitPassword = async (
 };
 
 const readUsername = phone => phone.getText(/^[a-z]+\d+$/).textContent();
-
-const expectText = (phone, text) => expect(phone.getText(text)).toBeVisible();
 
 test('acceptance check 1: an accepted CURP registers once', async ({
   phone,

@@ -1,3 +1,4 @@
+import { openProfileRow } from './accountFlows';
 import { expectBalance, expectHeading } from './flows';
 import { testScreens } from './screens';
 import { stallRequests } from './stallRequests';
@@ -5,7 +6,6 @@ import { expect } from './support';
 import {
   chooseReason,
   leaveCase,
-  openProfileRow,
   openWithdrawalReceipt,
   readFolio,
   reportProblem,

@@ -1,4 +1,5 @@
-import { expectHeading, issueStoreToken, openTab } from './flows';
+import { openProfileRow } from './accountFlows';
+import { expectHeading, issueStoreToken } from './flows';
 import { expect, SMALL_CHAIN } from './support';
 
 /** Signs in a new holder and ends on the receipt of a withdrawal of all their 500 pesos. */
@@ -36,11 +37,6 @@ export const leaveCase = async phone => {
   await phone.pressButton('Listo');
   await expectHeading(phone, 'Comprobante');
   await phone.pressButton('Listo');
-};
-
-export const openProfileRow = async (phone, title) => {
-  await openTab(phone, 'Perfil');
-  await phone.page.getByRole('button', { name: title }).click();
 };
 
 /** From a tab, requests the deletion and returns its folio. */
