@@ -1,4 +1,4 @@
-const CENTS_PER_PESO = 100;
+export const CENTS_PER_PESO = 100;
 
 // Some keypads offer only a comma, so it is a decimal separator unless three
 // digits follow it. Nine integer digits keep the result a safe integer.

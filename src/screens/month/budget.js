@@ -3,9 +3,9 @@ import {
   getDepositStage,
   listHomeDeposits,
 } from '../../utils/deposits';
+import { CENTS_PER_PESO } from '../../utils/money';
 
 const DAYS_PER_WEEK = 7;
-const CENTS_PER_PESO = 100;
 
 /**
  * How much of the available balance to spend per period so that it lasts until

@@ -131,7 +131,7 @@ def _build_session(transaction: Transaction, row: Row[*tuple[Any, ...]]) -> AtmS
         folio=None,
     )
     if row.movement_id:
-        _describe_order(session, get_movement(transaction, row.account_id, row.movement_id))
+        _set_order_fields(session, get_movement(transaction, row.account_id, row.movement_id))
     elif row.is_cancelled:
         session.status = AtmSessionStatus.CANCELLED
     elif row.expires_at <= transaction.now:
@@ -139,7 +139,7 @@ def _build_session(transaction: Transaction, row: Row[*tuple[Any, ...]]) -> AtmS
     return session
 
 
-def _describe_order(session: AtmSession, order: Movement) -> None:
+def _set_order_fields(session: AtmSession, order: Movement) -> None:
     details = order.details or MovementDetails()
     session.requested_cents = details.requested_cents
     session.folio = order.folio
