@@ -11,14 +11,13 @@ from pathlib import Path
 from typing import Any
 
 import charset_normalizer
+import openpyxl
 
 from cauce.imports.errors import ImportFileError
-from cauce.imports.workbooks import load_workbook
 
 MAX_FILE_MEGABYTES = 300
-# Both allow for a roster that fills a sheet, which has 1,048,576 rows.
-MAX_UNCOMPRESSED_MEGABYTES = 800
-MAX_SHARED_STRINGS_MEGABYTES = 250
+# openpyxl keeps every shared string and each row's format in memory, even when read-only.
+MAX_UNCOMPRESSED_MEGABYTES = 120
 HEADER_SEARCH_ROW_COUNT = 50
 # In order of precedence: any UTF-8 text also decodes as Windows-1252, to the wrong characters.
 ENCODINGS = ["utf_16", "utf_8", "cp1252"]
@@ -45,7 +44,7 @@ def open_tables(path: Path) -> Iterator[list[Table]]:
     """Yield every table that `path` may hold. The content decides the format, not the name."""
     if not path.is_file():
         raise ImportFileError(f"{path} does not exist or is not a regular file")
-    _check_size("the file", path.stat().st_size, MAX_FILE_MEGABYTES)
+    _check_size("the file", path.stat().st_size, MAX_FILE_MEGABYTES, "split it into several files")
     with path.open("rb") as file:
         signature = file.read(len(XLSX_SIGNATURE))
     if signature == XLS_SIGNATURE:
@@ -58,11 +57,10 @@ def open_tables(path: Path) -> Iterator[list[Table]]:
         yield [_open_csv_table(path, encoding, delimiter) for delimiter in DELIMITERS]
 
 
-def _check_size(subject: str, byte_count: int, max_megabytes: int) -> None:
+def _check_size(subject: str, byte_count: int, max_megabytes: int, remedy: str) -> None:
     if byte_count > max_megabytes * 1_000_000:
         raise ImportFileError(
-            f"{subject} has {byte_count:,} bytes and the limit is {max_megabytes} MB; "
-            "split the rows into several files"
+            f"{subject} has {byte_count:,} bytes and the limit is {max_megabytes} MB; {remedy}"
         )
 
 
@@ -129,11 +127,9 @@ def _translate_workbook_errors() -> Iterator[None]:
 
 def _check_workbook_size(path: Path) -> None:
     with zipfile.ZipFile(path) as archive:
-        members = archive.infolist()
-    total_size = sum(member.file_size for member in members)
-    text_size = sum(member.file_size for member in members if "sharedStrings" in member.filename)
-    _check_size("the uncompressed workbook", total_size, MAX_UNCOMPRESSED_MEGABYTES)
-    _check_size("the text of the workbook", text_size, MAX_SHARED_STRINGS_MEGABYTES)
+        byte_count = sum(member.file_size for member in archive.infolist())
+    remedy = "save the sheet as 'CSV UTF-8', which may be larger"
+    _check_size("the uncompressed workbook", byte_count, MAX_UNCOMPRESSED_MEGABYTES, remedy)
 
 
 @contextmanager
@@ -142,7 +138,9 @@ def _open_worksheets(path: Path) -> Iterator[list[Table]]:
     with path.open("rb") as file:
         with _translate_workbook_errors():
             _check_workbook_size(path)
-            workbook = load_workbook(file)
+            workbook = openpyxl.load_workbook(
+                file, read_only=True, data_only=True, keep_links=False
+            )
         with closing(workbook):
             yield [
                 _open_worksheet(worksheet)
