@@ -41,9 +41,24 @@ def test_command_on_an_unmigrated_database_asks_for_migrate(run_command, storage
 
 
 def test_database_that_cannot_be_opened_is_reported(run_command, tmp_path):
-    result = run_command("reconcile", CAUCE_DATABASE_URL=f"sqlite:///{tmp_path}/missing/cauce.db")
+    result = run_command("reconcile", CAUCE_DATABASE_URL=f"sqlite:///{tmp_path}")
 
     assert "unable to open database file" in get_failure_message(result)
+
+
+def test_only_migrate_creates_the_database_file(run_command, tmp_path):
+    path = tmp_path / "cauce.db"
+
+    result = run_command("reconcile", CAUCE_DATABASE_URL=f"sqlite:///{path}")
+
+    assert f"{path} does not exist" in get_failure_message(result)
+    assert not path.exists()
+
+
+def test_argument_that_is_not_utf_8_is_reported(run_command):
+    result = run_command("revoke-partner-key", "\udcff")
+
+    assert "not valid UTF-8" in get_failure_message(result)
 
 
 @pytest.mark.parametrize("command", ["migrate", "serve", "reconcile"])

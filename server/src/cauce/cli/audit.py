@@ -23,10 +23,9 @@ Command = Callable[..., None]
 
 # Only these values are stored, so a new parameter cannot leak a secret or a holder's text.
 RECORDED_PARAMETERS = {
-    *("allow_trailing_zeros", "confirmation_number", "curp", "day", "delivered_cents"),
-    *("digit_count", "dry_run", "file", "folio", "host", "max_withdraw_cents", "name"),
-    *("overlap_hours", "partner_id", "partner_type", "period", "port", "program", "refund"),
-    *("since", "status", "workers"),
+    *("confirmation_number", "curp", "day", "delivered_cents", "dry_run", "file", "folio"),
+    *("host", "max_withdraw_cents", "name", "overlap_hours", "partner_id", "partner_type"),
+    *("period", "port", "program", "refund", "since", "status", "workers"),
 }
 # An operator needs these when the disk is full; any other command runs only once recorded.
 EMERGENCY_COMMANDS = {"backup", "reconcile", "serve"}

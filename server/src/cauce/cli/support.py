@@ -27,8 +27,13 @@ def report_errors() -> Iterator[None]:
     """Turn an expected failure into its message on stderr and exit status 1."""
     try:
         yield
+    except BrokenPipeError:
+        # Typer exits silently when a reader such as `head` closes stdout.
+        raise
     except (CauceError, CommandError, OSError) as error:
         exit_with_error(str(error))
+    except UnicodeEncodeError as error:
+        exit_with_error(f"an argument or the locale is not valid UTF-8: {error}")
     except DBAPIError as error:
         exit_with_error(f"database operation failed: {error.orig}")
 

@@ -25,12 +25,17 @@ def _create_alembic_config() -> Config:
     return config
 
 
+def _get_sqlite_path(database: Database) -> Path | None:
+    engine = database.engine
+    return Path(str(engine.url.database)) if engine.dialect.name == "sqlite" else None
+
+
 def migrate_database(settings: Settings) -> None:
     """Create or upgrade the schema in one transaction. Concurrent calls run one at a time."""
     with closing(Database(settings, SystemClock())) as database:
-        if database.engine.dialect.name == "sqlite":
+        if path := _get_sqlite_path(database):
             # SQLite would create the file, and so its WAL, readable by every local user.
-            Path(str(database.engine.url.database)).touch(mode=0o600)
+            path.touch(mode=0o600)
         with database.begin_write() as transaction:
             if database.engine.dialect.name == "postgresql":
                 transaction.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
@@ -56,6 +61,11 @@ def open_database(settings: Settings, clock: Clock) -> Database:
     """Return the database after checking its schema revision and its secret key."""
     database = Database(settings, clock)
     try:
+        # Connecting would create the file, with a mode that `migrate_database` then keeps.
+        if (path := _get_sqlite_path(database)) and not path.exists():
+            raise ConfigurationError(
+                f"{path} does not exist; check CAUCE_DATABASE_URL or run `cauce migrate`"
+            )
         with database.begin_read() as transaction:
             _verify_schema_revision(transaction)
             verify_secret_key(transaction)
