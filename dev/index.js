@@ -4,6 +4,7 @@ import App from '../App';
 import { name as appName } from '../app.json';
 import { createBrowserAdapters } from './browser/adapters';
 import { createDevice } from './browser/device';
+import { simulateFontScale } from './browser/fontScale';
 
 const adapters = createBrowserAdapters();
 const config = {
@@ -13,6 +14,7 @@ const config = {
 };
 
 window.device = createDevice(adapters);
+simulateFontScale(window.systemFontScale ?? 1);
 
 // Renders App again when the simulated phone's locale changes, keeping its state.
 const PreviewApp = props => {

@@ -5,6 +5,8 @@
  */
 export const installLargeText = compactMaxScale => {
   const MAX_FONT_SIZE = 44;
+  window.systemFontScale = 2;
+
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`[data-large-text] {
     font-size: var(--large-font-size) !important;
@@ -23,7 +25,9 @@ export const installLargeText = compactMaxScale => {
     ) {
       return 1;
     }
-    return element.matches('[data-testid=compact-text]') ? compactMaxScale : 2;
+    return element.matches('[data-testid=compact-text]')
+      ? compactMaxScale
+      : window.systemFontScale;
   };
 
   const scaleElement = element => {

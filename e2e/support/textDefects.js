@@ -11,7 +11,7 @@ export const listTextDefects = () => {
       : findScroller(element.parentElement, overflowProperty);
 
   const listLineBoxes = (node, startOffset = 0, endOffset = node.length) => {
-    const range = new Range();
+    const range = document.createRange();
     range.setStart(node, startOffset);
     range.setEnd(node, endOffset);
     return [...range.getClientRects()].filter(box => box.width > 0);

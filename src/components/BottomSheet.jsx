@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     flexShrink: 1,
   },
-  scrollArea: { flexBasis: 'auto' },
+  scrollArea: { flexBasis: 'auto', flexGrow: 0 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useRevealedMessage } from '../hooks/useRevealedMessage';
 import Notice from './Notice';
-import TextButton from './TextButton';
+import NoticeButton from './NoticeButton';
 
 /** Shows and announces an ApiError's sentence; nothing without an error. */
 const ErrorNotice = ({ error, title, onRetry }) => {
@@ -19,13 +19,7 @@ const ErrorNotice = ({ error, title, onRetry }) => {
   return (
     <Notice
       action={
-        onRetry && (
-          <TextButton
-            color="primary"
-            label={t('common.retry')}
-            onPress={onRetry}
-          />
-        )
+        onRetry && <NoticeButton label={t('common.retry')} onPress={onRetry} />
       }
       icon="alert-circle"
       message={message}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from './Notice';
-import TextButton from './TextButton';
+import NoticeButton from './NoticeButton';
 
 /** A notice that ends in a link to the Help screen. */
 const HelpNotice = ({ title, message }) => {
@@ -12,8 +12,7 @@ const HelpNotice = ({ title, message }) => {
   return (
     <Notice
       action={
-        <TextButton
-          color="primary"
+        <NoticeButton
           label={t('help.title')}
           onPress={() => navigation.navigate('Help')}
         />

@@ -1,11 +1,11 @@
-import AppText from './AppText';
+import CompactText from './CompactText';
 import HeaderBar from './HeaderBar';
 
 const TabHeader = ({ title }) => (
   <HeaderBar>
-    <AppText role="heading" variant="title">
+    <CompactText role="heading" variant="title">
       {title}
-    </AppText>
+    </CompactText>
   </HeaderBar>
 );
 

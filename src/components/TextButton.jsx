@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 /** `isCompact` is for a slot that cannot grow with the text size. */
 const TextButton = ({
   label,
+  align = 'center',
   color = 'link',
   isCompact = false,
   isDisabled = false,
@@ -19,11 +20,11 @@ const TextButton = ({
   return (
     <Touchable
       disabled={isDisabled}
-      style={[styles.button, !isCompact && styles.padded, style]}
+      style={[styles.button, isCompact ? styles.compact : styles.padded, style]}
       {...touchableProps}
     >
       <Label
-        align="center"
+        align={align}
         color={isDisabled ? 'textSecondary' : color}
         variant="strong"
       >
@@ -37,5 +38,7 @@ export default TextButton;
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center' },
+  // Borrows the gaps around a keypad cell, so that a long word stays whole.
+  compact: { marginHorizontal: -spacing.sm },
   padded: { paddingHorizontal: spacing.xs },
 });

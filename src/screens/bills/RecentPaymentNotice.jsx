@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice';
-import TextButton from '../../components/TextButton';
+import NoticeButton from '../../components/NoticeButton';
 import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { useRevealedMessage } from '../../hooks/useRevealedMessage';
 
@@ -22,8 +22,7 @@ const RecentPaymentNotice = ({ payment }) => {
   return (
     <Notice
       action={
-        <TextButton
-          color="primary"
+        <NoticeButton
           label={t('bills.recent.open')}
           onPress={() => navigation.navigate('Movement', { movementId })}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Notice from '../../components/Notice';
-import TextButton from '../../components/TextButton';
+import NoticeButton from '../../components/NoticeButton';
 import { useConfig } from '../../hooks/useAdapters';
 import { useIsExpired } from '../../hooks/useServerClock';
 import { selectHasUnverifiedEmail, selectUser } from '../../store/sessionSlice';
@@ -36,8 +36,7 @@ const AccountNotice = ({ account: { status, recoveryLimit } }) => {
     <Notice
       {...noticeProps}
       action={
-        <TextButton
-          color="primary"
+        <NoticeButton
           label={t(`accountNotice.${name}.action`)}
           onPress={() => navigation.navigate(route)}
         />

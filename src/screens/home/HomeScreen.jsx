@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import CompactText from '../../components/CompactText';
 import ErrorNotice from '../../components/ErrorNotice';
 import HeaderBar from '../../components/HeaderBar';
 import LoadingScreen from '../../components/LoadingScreen';
@@ -41,9 +41,9 @@ const HomeScreen = () => {
   const header = (
     <HeaderBar>
       <Avatar name={givenName} />
-      <AppText role="heading" style={styles.greeting} variant="header">
+      <CompactText role="heading" style={styles.greeting} variant="header">
         {t('home.greeting', { name: givenName })}
-      </AppText>
+      </CompactText>
       <NotificationBell />
     </HeaderBar>
   );

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../theme';
+
+// Window width divided by the text scale, below which a label outgrows a third of a row.
+const MIN_THREE_COLUMN_WIDTH = 240;
 
 const QUICK_ACTIONS = [
   {
@@ -45,6 +48,8 @@ const QUICK_ACTIONS = [
 const QuickActions = ({ isDisabled }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale, width } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_THREE_COLUMN_WIDTH;
 
   return (
     <Card style={styles.grid}>
@@ -53,7 +58,11 @@ const QuickActions = ({ isDisabled }) => {
           disabled={isDisabled}
           key={route}
           onPress={() => navigation.navigate(route)}
-          style={[styles.action, isDisabled && styles.disabled]}
+          style={[
+            styles.action,
+            hasTwoColumns && styles.wideAction,
+            isDisabled && styles.disabled,
+          ]}
         >
           <IconTile icon={icon} size={48} tone={tone} />
           <AppText align="center" variant="label">
@@ -75,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   action: { alignItems: 'center', flexGrow: 1, gap: 6, minWidth: '33%' },
+  wideAction: { minWidth: '49%' },
   disabled: { opacity: 0.45 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice';
-import TextButton from '../../components/TextButton';
+import NoticeButton from '../../components/NoticeButton';
 import { usePermission } from '../../hooks/usePermission';
 
 /** Explains and asks for the notification permission; nothing once it is granted. */
@@ -16,8 +16,7 @@ const NotificationPermissionNotice = () => {
   return (
     <Notice
       action={
-        <TextButton
-          color="primary"
+        <NoticeButton
           label={t(`notifications.permission.${status}.action`)}
           onPress={status === 'denied' ? requestPermission : openSettings}
         />

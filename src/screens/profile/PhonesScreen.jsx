@@ -7,10 +7,10 @@ import ConfirmSheet from '../../components/ConfirmSheet';
 import ListGroup from '../../components/ListGroup';
 import LoadingScreen from '../../components/LoadingScreen';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import OfflineNotice from '../../components/OfflineNotice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import TextButton from '../../components/TextButton';
 import PhoneRow from './PhoneRow';
 
 const PhonesScreen = ({ navigation }) => {
@@ -64,8 +64,7 @@ const PhonesScreen = ({ navigation }) => {
       </ListGroup>
       <Notice
         action={
-          <TextButton
-            color="primary"
+          <NoticeButton
             label={t('changePassword.title')}
             onPress={() => navigation.navigate('ChangePassword')}
           />

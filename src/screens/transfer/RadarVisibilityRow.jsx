@@ -6,8 +6,8 @@ import { useSelector } from 'react-redux';
 import { useSetRadarVisibilityMutation } from '../../api/transfersApi';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import SwitchRow from '../../components/SwitchRow';
-import TextButton from '../../components/TextButton';
 import { usePermission } from '../../hooks/usePermission';
 import { selectUser } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
@@ -52,8 +52,7 @@ const RadarVisibilityRow = () => {
           {needsPermission && (
             <Notice
               action={
-                <TextButton
-                  color="primary"
+                <NoticeButton
                   label={t('scanner.openSettings')}
                   onPress={permission.openSettings}
                 />
