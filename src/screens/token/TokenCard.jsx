@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CompactText from '../../components/CompactText';
 import CountdownPill from '../../components/CountdownPill';
 import QrCode from '../../components/QrCode';
 import { selectUser } from '../../store/sessionSlice';
@@ -20,9 +21,9 @@ const TokenCard = ({
 
   return (
     <Card style={styles.card}>
-      <AppText align="center" color="textSecondary" variant="bodySmall">
+      <CompactText align="center" color="textSecondary" variant="bodySmall">
         {merchantChain ?? t(`token.validAt.${channel}`)}
-      </AppText>
+      </CompactText>
       <AppText variant="amount">{formatMoney(amountCents)}</AppText>
       {!isForTeller && <QrCode label={t('token.qrLabel')} value={code} />}
       <AppText
