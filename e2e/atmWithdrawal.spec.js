@@ -49,7 +49,7 @@ test('says what was asked, delivered and charged after a partial dispense', asyn
 
   await expect(
     phone.getText(
-      'Pediste $2,000.00, te entregó $1,500.00 y solo eso te cobramos.',
+      'Pediste $2,000.00, te entregó $1,500.00 y solo eso te descontamos.',
     ),
   ).toBeVisible();
   await phone.pressButton('Listo');

@@ -110,7 +110,7 @@ test('keeps the credentials while offline', async ({ phone, simulator }) => {
 
   await submitCredentials(phone, holder);
 
-  await expect(phone.getText('Necesitas internet para seguir')).toBeVisible();
+  await expect(phone.getText('Necesitas señal para seguir')).toBeVisible();
   await phone.setNetworkMode('online');
   await phone.pressButton('Entrar');
   await expectSignedIn(phone);

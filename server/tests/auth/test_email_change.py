@@ -52,7 +52,7 @@ def test_new_address_gets_the_code_and_the_old_one_a_notice(server, holder):
     confirm_change(holder, request_code(holder))
 
     assert [(email.recipient, email.subject) for email in server.receive_emails()] == [
-        (NEW_EMAIL, "Tu código de verificación de Cauce"),
+        (NEW_EMAIL, "Tu código de Cauce"),
         (EMAIL, "Tu correo en Cauce cambió"),
     ]
 

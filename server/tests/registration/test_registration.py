@@ -115,7 +115,7 @@ def test_language_selects_the_text_of_both_emails(server, token):
     register(server, token, language="en")
 
     subjects = [email.subject for email in server.receive_emails()[-2:]]
-    assert subjects == ["Your Cauce verification code", "Your Cauce username"]
+    assert subjects == ["Your Cauce code", "Your Cauce username"]
 
 
 def test_person_without_a_mailbox_registers_with_an_institution_code(server):

@@ -18,17 +18,17 @@ class EmailTemplate:
 
 
 VERIFICATION_CODE_EMAIL = EmailTemplate(
-    subjects={"es": "Tu código de verificación de Cauce", "en": "Your Cauce verification code"},
+    subjects={"es": "Tu código de Cauce", "en": "Your Cauce code"},
     bodies={
         "es": (
-            "Tu código de verificación es: {code}\n\n"
-            "Escríbelo en la app de Cauce. Vence en {minutes} minutos.\n\n"
+            "Tu código es: {code}\n\n"
+            "Escríbelo en la app de Cauce. Sirve por {minutes} minutos.\n\n"
             "No lo compartas: nadie de Cauce ni de tu programa te lo va a pedir.\n"
             "Si tú no lo pediste, ignora este correo.\n"
         ),
         "en": (
-            "Your verification code is: {code}\n\n"
-            "Type it into the Cauce app. It expires in {minutes} minutes.\n\n"
+            "Your code is: {code}\n\n"
+            "Type it into the Cauce app. It works for {minutes} minutes.\n\n"
             "Don't share it: nobody from Cauce or your program will ask you for it.\n"
             "If you didn't ask for it, ignore this e-mail.\n"
         ),
@@ -102,7 +102,7 @@ PIN_CHANGED_EMAIL = _build_security_email(
 EMAIL_CHANGED_EMAIL = _build_security_email(
     {"es": "Tu correo en Cauce cambió", "en": "Your Cauce e-mail changed"},
     {
-        "es": "Tu cuenta de Cauce tiene otro correo. Ya no enviaremos códigos a esta dirección.",
+        "es": "Tu cuenta de Cauce tiene otro correo. Ya no enviaremos códigos a este.",
         "en": "Your Cauce account has another e-mail. We will send no more codes to this address.",
     },
 )
@@ -111,13 +111,13 @@ ACCOUNT_RECOVERED_EMAIL = _build_security_email(
     {"es": "Tu cuenta de Cauce se recuperó", "en": "Your Cauce account was recovered"},
     {
         "es": (
-            "Tu cuenta de Cauce se recuperó con un código de verificación y tiene una contraseña "
-            "nueva. Cerramos la sesión en todos los teléfonos y cancelamos los códigos de retiro "
+            "Tu cuenta de Cauce se recuperó con un código y tiene una contraseña "
+            "nueva. Cerramos la sesión en todos los teléfonos y cancelamos tus códigos de retiro "
             "y de pago."
         ),
         "en": (
-            "Your Cauce account was recovered with a verification code and has a new password. "
-            "We signed out every phone and cancelled the withdrawal and payment codes."
+            "Your Cauce account was recovered with a code and has a new password. "
+            "We signed out every phone and cancelled your withdrawal and payment codes."
         ),
     },
 )
