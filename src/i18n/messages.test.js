@@ -1,10 +1,40 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import openApi from '../../server/openapi.json';
 import { en } from './en';
 import { esMX } from './es-MX';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
+const REASON_CODES = openApi.components.schemas.ErrorCode.enum;
+
+// The app never shows these, so they have no sentence.
+const UNSHOWN_REASON_CODES = [
+  // For partners
+  'amount_mismatch',
+  'atm_order_not_available',
+  'authorization_not_pending',
+  'capture_exceeds_hold',
+  'card_not_found',
+  'invalid_cvv',
+  'invalid_expiry',
+  'minimum_purchase_not_met',
+  'partner_not_allowed',
+  'refund_exceeds_capture',
+  'token_cancelled',
+  'token_expired',
+  'token_not_found',
+  // For operators
+  'case_already_resolved',
+  'erasure_not_due',
+  'not_ready',
+  // The app sends fixed methods and small bodies.
+  'method_not_allowed',
+  'request_too_large',
+  // The app renews the token, or keeps waiting for the request.
+  'invalid_token',
+  'request_not_found',
+];
 
 const listMessages = (node, prefix = '') =>
   typeof node === 'string'
@@ -53,17 +83,76 @@ it('has a message for each literal key in the source', () => {
   expect(missingKeys).toEqual([]);
 });
 
-// A key is used if the source names it, or names a prefix that it completes at run time.
-it('has no unused message', () => {
-  const isUsed = key =>
-    key
-      .split('.')
-      .map((_, index, parts) => parts.slice(0, index + 1).join('.'))
-      .some(
-        prefix =>
-          sourceText.includes(`\`${prefix}.\${`) ||
-          (prefix.includes('.') && sourceText.includes(`'${prefix}'`)),
-      );
+it.each([
+  ['es-MX', esMX],
+  ['en', en],
+])(
+  'has a sentence in %s for each reason code that the app shows',
+  (_language, { errors }) => {
+    const codesWithoutSentence = REASON_CODES.filter(
+      code => !errors[code] && !errors[`${code}_other`],
+    );
 
-  expect(keys.map(removeSuffix).filter(key => !isUsed(key))).toEqual([]);
+    expect(codesWithoutSentence.sort()).toEqual(
+      [...UNSHOWN_REASON_CODES].sort(),
+    );
+  },
+);
+
+describe('unused messages', () => {
+  const listMatches = (text, pattern) =>
+    [...text.matchAll(pattern)].map(([, match]) => match);
+
+  // What can complete a key at run time: a string or a property name in the
+  // source, a string in the API's schema, or a plural category.
+  const runtimeValues = new Set([
+    ...listMatches(sourceText, /['"](\w+)['"]/g),
+    ...listMatches(sourceText, /(\w+):/g),
+    ...listMatches(JSON.stringify(openApi), /"(\w+)"/g),
+    // The schema does not enumerate the values in a refusal's details.
+    'codi',
+    'one',
+    'other',
+  ]);
+  // 'pin.enter' or `methods.${name}.title`; each substitution is one segment.
+  const keyPatterns = listMatches(
+    sourceText,
+    /['`](\w+(?:\.(?:\w+|\$\{[^}]+\}))+)['`]/g,
+  ).map(
+    template =>
+      new RegExp(
+        `^${template.replace(/\$\{[^}]+\}/g, '(\\w+)').replaceAll('.', '\\.')}$`,
+      ),
+  );
+  const isReferenced = key =>
+    keyPatterns.some(pattern =>
+      key
+        .match(pattern)
+        ?.slice(1)
+        .every(value => runtimeValues.has(value)),
+    );
+  // The source reads these as whole objects, or passes them on as a prefix.
+  const SUBTREE_PATTERN =
+    /^(dates\.\w+|faq\.questions\.\w+|legal\.\w+|lostPhone\.steps|movements\.day)\./;
+
+  const isUsed = key => {
+    const [, baseKey, suffix] = key.match(/^(.+)_([A-Za-z]+)$/) ?? [];
+    return (
+      isReferenced(key.match(SUBTREE_PATTERN)?.[1] ?? key) ||
+      (runtimeValues.has(suffix) && isReferenced(baseKey))
+    );
+  };
+
+  it('has none', () => {
+    expect(keys.filter(key => !isUsed(key))).toEqual([]);
+  });
+
+  it.each([
+    'pin.removed',
+    'errors.removed_code',
+    'methods.store.removed',
+    'token.header_removed',
+  ])('would include %s', key => {
+    expect(isUsed(key)).toBe(false);
+  });
 });
