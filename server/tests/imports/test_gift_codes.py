@@ -89,6 +89,9 @@ def test_name_shared_by_two_brands_is_refused(server, import_codes):
         (f"{CODE},100,pixelandia", "is not the id or name of a brand"),
         (f"pixelandia,{CODE},100", "is not a positive amount"),
         (f"pixelandia,100,{CODE}!", "is not 6 to 64 letters and digits"),
+        (f'pixelandia,100,"{CODE}\nPXL-0000"', "contains a line break or a tab"),
+        (f'pixelandia,100,"{CODE}\rPXL-0000"', "contains a line break or a tab"),
+        (f'pixelandia,100,"{CODE}\tPXL-0000"', "contains a line break or a tab"),
         (f"pixelandia,1500,{CODE}", "differs from row 2"),
     ],
 )
@@ -135,6 +138,12 @@ def test_intact_codes_keep_every_character(server, import_codes, codes):
     import_codes(*(f"pixelandia,100,{code}" for code in codes))
 
     assert set(load_codes(server)) == set(codes)
+
+
+def test_line_break_after_a_code_is_ignored(server, import_codes):
+    import_codes(f'pixelandia,100,"{CODE}\n"')
+
+    assert load_codes(server) == [CODE]
 
 
 def test_brands_may_have_codes_of_different_lengths(server, import_codes):

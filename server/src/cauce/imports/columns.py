@@ -21,7 +21,8 @@ class Column:
     `parse` gets the text of a non-empty cell and raises `ValueError` with a cause that reads
     after the value, such as "is not a date". An empty cell is an error, or None if
     `allows_empty`. A column that is not `is_required` may be absent from the header. No error
-    quotes a cell of a column that `is_secret`.
+    quotes a cell of a column that `is_secret`. A line break or tab inside a cell becomes a space,
+    or is an error if the column `is_single_line`.
     """
 
     name: str
@@ -30,6 +31,7 @@ class Column:
     allows_empty: bool = False
     is_required: bool = True
     is_secret: bool = False
+    is_single_line: bool = False
 
 
 @dataclass(frozen=True)

@@ -134,6 +134,8 @@ def build_gift_code_importer(database: Database) -> Importer:
                 _parse_code,
                 ["código", "código de canje", "redemption_code"],
                 is_secret=True,
+                # Two codes in one cell would otherwise be sold as one code grouped by a space.
+                is_single_line=True,
             ),
         ],
         build_record=build_record,

@@ -12,6 +12,7 @@ from cauce.imports.sources import Row
 
 # Zero-width characters, direction marks and soft hyphens from pasted text; NUL padding.
 INVISIBLE_PATTERN = re.compile("[\x00\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+LINE_BREAK_OR_TAB_PATTERN = re.compile(r"[\t-\r\x1c-\x1f\x85\u2028\u2029]")
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#+|#N/[AD]|#[¡¿]?[A-Z/0]+[!?]|Err:\d+")
 
 Values = dict[str, Any]
@@ -39,8 +40,11 @@ def read_values(
         values = empty_values.copy()
         is_valid = True
         for index, column in indexed_columns:
-            text = _clean_cell(cells[index]) if index < len(cells) else ""
+            cell = cells[index] if index < len(cells) else ""
+            text = _clean_cell(cell)
             try:
+                if column.is_single_line and LINE_BREAK_OR_TAB_PATTERN.search(cell.strip()):
+                    raise ValueError("contains a line break or a tab; put one value in each row")
                 values[column.name] = _parse_cell(column, text)
             except ValueError as error:
                 subject = "the value" if column.is_secret else quote_text(text)
