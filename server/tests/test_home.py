@@ -1,7 +1,13 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.clients import get_result
-from tests.support.factories import create_deposit, create_holder, credit_account
+from tests.support.factories import create_chain, create_deposit, create_holder, credit_account
+
+MAX_HOME_BYTES = 4096
+LONG_PROGRAM = "Pensión para el Bienestar de las Personas Adultas Mayores"
+LONG_CHAIN_NAME = "Supermercados del Centro"
 
 
 def test_home_of_a_new_holder_is_empty(server):
@@ -56,3 +62,29 @@ def test_home_shows_issued_tokens_and_their_reservation(holder, chain):
     home = get_result(holder.get("/home"))
 
     assert (home["activeTokens"], home["balance"]["availableCents"]) == ([token], 250_000)
+
+
+@pytest.mark.parametrize(("deposit_count", "token_count"), [(6, 0), (3, 3), (0, 6)])
+def test_home_with_six_deposits_and_tokens_fits_its_size_limit(
+    server, clock, deposit_count, token_count
+):
+    holder = create_holder(server, 10_000_000)
+    chain = create_chain(server, LONG_CHAIN_NAME)
+    terms = {
+        "program": LONG_PROGRAM,
+        "period": "noviembre-diciembre 2026",
+        "expires_at": clock.now() + timedelta(days=90),
+    }
+    for _ in range(5):
+        holder.collect(create_deposit(holder, **terms))
+    create_deposit(holder, available_at=clock.now() + timedelta(days=30), **terms)
+    for _ in range(deposit_count):
+        create_deposit(holder, **terms)
+    for _ in range(token_count):
+        holder.withdraw(chain, 100_000)
+
+    response = holder.get("/home")
+
+    home = get_result(response)
+    assert (len(home["deposits"]), len(home["activeTokens"])) == (deposit_count, token_count)
+    assert len(response.content) <= MAX_HOME_BYTES
