@@ -85,7 +85,7 @@ test('a lockout survives opening recovery and a restart', async ({
   await submitCredentials(phone, holder);
 
   await expect(phone.getText(LOCKOUT)).toBeVisible();
-  await expect(phone.getText(/Quedan [345] min/)).toBeVisible();
+  await expect(phone.getText(/Quedan [345]\smin/)).toBeVisible();
 });
 
 test("a lockout ends at the server's deadline", async ({

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { withdrawalsApi } from '../../api/withdrawalsApi';
 import AmountFormScreen from '../../components/AmountFormScreen';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CountdownPill from '../../components/CountdownPill';
 import EmptyState from '../../components/EmptyState';
@@ -77,6 +78,9 @@ const AtmWithdrawalScreen = ({ navigation, route: { params } }) => {
       presetsCents={PRESETS_CENTS}
       title={title}
     >
+      <AppText color="textSecondary" variant="bodySmall">
+        {t('withdraw.atmMultiple', { multipleCents })}
+      </AppText>
       <Notice icon="shield" message={t('withdraw.atmWarning')} />
     </AmountFormScreen>
   );
