@@ -13,7 +13,12 @@ const ScanTabButton = ({ onPress }) => {
   const { t } = useTranslation();
 
   return (
-    <TabButton label={t('scan.header')} onPress={onPress}>
+    <TabButton
+      label={t('scan.header')}
+      onPress={onPress}
+      // By default a touch that moves over the disc's top cancels the press.
+      pressRetentionOffset={RAISE_DISTANCE}
+    >
       <View style={styles.disc}>
         <Gradient name="brand" style={styles.gradient} />
         <Icon color={colors.textOnDark} name="maximize" size={24} />

@@ -5,12 +5,17 @@ import Touchable from '../components/Touchable';
 import { spacing } from '../theme';
 
 /** `children` is the icon. Labels align at the bottom, whatever its height. */
-const TabButton = ({ label, isSelected = false, onPress, children }) => (
+const TabButton = ({
+  label,
+  isSelected = false,
+  children,
+  ...touchableProps
+}) => (
   <Touchable
     aria-selected={isSelected}
-    onPress={onPress}
     role="tab"
     style={styles.tab}
+    {...touchableProps}
   >
     {children}
     {/* As in the system's tab bars, labels keep their size so that all fit. */}
