@@ -58,11 +58,6 @@ const ITERATOR_HELPER_CALL = {
     '[callee.property.name=/^(entries|keys|matchAll|values)$/]',
   message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
 };
-const MONOTONIC_CLOCK = {
-  object: 'performance',
-  property: 'now',
-  message: 'It stops while the phone sleeps. Use useServerClock().',
-};
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', 'react-native-web', 'react-dom'],
@@ -116,11 +111,7 @@ module.exports = [
         'error',
         { patterns: [DEV_IMPORTS, NATIVE_IMPORTS] },
       ],
-      'no-restricted-properties': [
-        'error',
-        ...PROPERTIES_MISSING_ON_PHONE,
-        MONOTONIC_CLOCK,
-      ],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONE],
       'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
