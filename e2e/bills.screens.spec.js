@@ -43,7 +43,6 @@ testScreens('biller lists', async ({ checkScreen, page, phone, simulator }) => {
   await phone.pressButton('No, conservar');
   await phone.pressButton('Regresar');
   await getRow(phone, /Escanear mi recibo/).click();
-  await checkScreen('bill-scanner');
   await showBarcode(phone, SAMPLE_BILLS.ambiguous.barcode);
   await expectHeading(phone, '¿De qué empresa es tu recibo?');
   await checkScreen('bill-choose');
@@ -58,6 +57,7 @@ testScreens('bill look-ups', async ({ checkScreen, phone, simulator }) => {
   await expectText(phone, 'La empresa no reconoce esta referencia');
   await checkScreen('bill-reference-unknown');
   await phone.pressButton('Escanear mi recibo');
+  await checkScreen('bill-scanner');
   await showBarcode(phone, SAMPLE_BILLS.electricity.barcode);
   await expectHeading(phone, 'No encontramos este recibo');
   await checkScreen('bill-unknown');

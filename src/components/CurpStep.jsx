@@ -21,12 +21,14 @@ import TextField from './TextField';
 const MIN_DECORATED_WIDTH = 385;
 // Above this text scale, a whole CURP needs a second line.
 const MAX_SINGLE_LINE_FONT_SCALE = 1.15;
+const TWO_LINE_HEIGHT = 42;
 
 /** The `curp` field of the enclosing Form. Other props go to AuthFormScreen. */
 const CurpStep = ({ children, ...screenProps }) => {
   const { t } = useTranslation();
   const form = useForm();
   const { width, fontScale } = useWindowDimensions();
+  const isMultiline = fontScale > MAX_SINGLE_LINE_FONT_SCALE;
   const { input } = useField('curp', { subscription: { value: true } });
   const validateCurp = useValidator(getCurpErrorKey);
   const counts = { characterCount: input.value.length, length: CURP_LENGTH };
@@ -58,10 +60,13 @@ const CurpStep = ({ children, ...screenProps }) => {
         autoCapitalize="characters"
         autoComplete="off"
         component={TextField}
-        inputStyle={styles.input}
+        inputStyle={[
+          styles.input,
+          isMultiline && { minHeight: TWO_LINE_HEIGHT * fontScale },
+        ]}
         label={t('curp.label')}
         mask={CURP_MASK}
-        multiline={fontScale > MAX_SINGLE_LINE_FONT_SCALE}
+        multiline={isMultiline}
         name="curp"
         onSubmitEditing={form.submit}
         parse={normalizeCurp}

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.sm },
