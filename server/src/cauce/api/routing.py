@@ -1,4 +1,7 @@
+from typing import Any
+
 from fastapi import APIRouter
+from pydantic import BaseModel
 
 from cauce.schemas import ErrorBody
 
@@ -16,3 +19,14 @@ def create_router(tag: str) -> APIRouter:
         },
         generate_unique_id_function=lambda route: route.name,
     )
+
+
+def describe_query(model: type[BaseModel]) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that validates the optional query `model` itself."""
+    return {
+        "parameters": [
+            {"name": name, "in": "query", "required": False, "schema": schema}
+            | ({"description": schema["description"]} if "description" in schema else {})
+            for name, schema in model.model_json_schema()["properties"].items()
+        ]
+    }

@@ -1,6 +1,18 @@
 """Reads of movements, newest first."""
 
-from sqlalchemy import BigInteger, Executable, bindparam, case, cast, func, select, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Executable,
+    String,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
 
 from cauce.columns import ID_TYPE, UtcDateTime
 from cauce.database import Parameters, Transaction
@@ -18,6 +30,12 @@ from cauce.ledger.schemas import Movement, MovementPage, MovementSummary
 
 PAGE_SIZE = 20
 
+
+def _inline_constant(text: str) -> ColumnElement[str]:
+    """Put a constant of the source into the SQL, which saves binding it on every execution."""
+    return literal_column(f"'{text}'", String)
+
+
 # A movement whose hold has expired reads as failed before the worker stores that.
 MOVEMENTS_WITH_HOLDS = movements.outerjoin(holds, holds.c.movement_id == movements.c.id)
 _IS_EXPIRED = holds.c.expires_at <= bindparam("now")
@@ -27,7 +45,9 @@ CURRENT_FAILURE_REASON = case(
 )
 
 _DIRECTION = case(
-    {credit.value: "in" for credit in CREDIT_TYPES}, value=movements.c.type, else_="out"
+    {_inline_constant(credit): _inline_constant("in") for credit in CREDIT_TYPES},
+    value=movements.c.type,
+    else_=_inline_constant("out"),
 )
 _IS_OWNED = movements.c.account_id == bindparam("account_id")
 _SELECT_MOVEMENTS = (
