@@ -4,9 +4,9 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi.testclient import TestClient
 
-from cauce.ledger.history import PAGE_SIZE
 from cauce.ledger.models import MovementType
 from cauce.ledger.reconciliation import find_violations
+from cauce.paging import PAGE_SIZE
 from dev.server.app import create_dev_app
 
 DOCUMENTATION_ADDRESS = "192.0.2.10"

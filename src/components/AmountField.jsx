@@ -18,7 +18,7 @@ const PLACEHOLDER = '0';
  * A peso amount for `<Field component={AmountField}>`. Its value is the typed
  * text: validate it with getAmountError and read it with parseAmount.
  */
-const AmountField = ({ input, meta, presetsCents = [], onSubmitEditing }) => {
+const AmountField = ({ input, meta, presetsCents = [] }) => {
   const { t } = useTranslation();
   const inputRef = useRef(null);
   const availableCents = useAvailableCents();
@@ -62,7 +62,6 @@ const AmountField = ({ input, meta, presetsCents = [], onSubmitEditing }) => {
                 onBlur={() => input.onBlur()}
                 onChangeText={text => input.onChange(text.replace('$', ''))}
                 onFocus={() => input.onFocus()}
-                onSubmitEditing={onSubmitEditing}
                 placeholder={PLACEHOLDER}
                 placeholderTextColor={colors.textSecondary}
                 ref={inputRef}

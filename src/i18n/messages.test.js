@@ -8,34 +8,6 @@ import { esMX } from './es-MX';
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
 const REASON_CODES = openApi.components.schemas.ErrorCode.enum;
 
-// The app never shows these, so they have no sentence.
-const UNSHOWN_REASON_CODES = [
-  // For partners
-  'amount_mismatch',
-  'atm_order_not_available',
-  'authorization_not_pending',
-  'capture_exceeds_hold',
-  'card_not_found',
-  'invalid_cvv',
-  'invalid_expiry',
-  'minimum_purchase_not_met',
-  'partner_not_allowed',
-  'refund_exceeds_capture',
-  'token_cancelled',
-  'token_expired',
-  'token_not_found',
-  // For operators
-  'case_already_resolved',
-  'erasure_not_due',
-  'not_ready',
-  // The app sends fixed methods and small bodies.
-  'method_not_allowed',
-  'request_too_large',
-  // The app renews the token, or keeps waiting for the request.
-  'invalid_token',
-  'request_not_found',
-];
-
 const listMessages = (node, prefix = '') =>
   typeof node === 'string'
     ? [[prefix.slice(0, -1), node]]
@@ -86,18 +58,13 @@ it('has a message for each literal key in the source', () => {
 it.each([
   ['es-MX', esMX],
   ['en', en],
-])(
-  'has a sentence in %s for each reason code that the app shows',
-  (_language, { errors }) => {
-    const codesWithoutSentence = REASON_CODES.filter(
-      code => !errors[code] && !errors[`${code}_other`],
-    );
+])('has a sentence in %s for each reason code', (_language, { errors }) => {
+  const codesWithoutSentence = REASON_CODES.filter(
+    code => !errors[code] && !errors[`${code}_other`],
+  );
 
-    expect(codesWithoutSentence.sort()).toEqual(
-      [...UNSHOWN_REASON_CODES].sort(),
-    );
-  },
-);
+  expect(codesWithoutSentence).toEqual([]);
+});
 
 describe('unused messages', () => {
   const listMatches = (text, pattern) =>

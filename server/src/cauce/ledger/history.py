@@ -27,8 +27,7 @@ from cauce.ledger.models import (
     movements,
 )
 from cauce.ledger.schemas import Movement, MovementPage, MovementSummary
-
-PAGE_SIZE = 20
+from cauce.paging import PAGE_QUERY_LIMIT, split_page
 
 
 def _inline_constant(text: str) -> ColumnElement[str]:
@@ -126,14 +125,13 @@ def list_movements(
             "end": end.created_at,
             "end_id": end.movement_id,
             "types": list(filters.types),
-            "limit": PAGE_SIZE + 1,
+            "limit": PAGE_QUERY_LIMIT,
         },
     )
-    if len(items) <= PAGE_SIZE:
-        return MovementPage(items=items, next_cursor=None)
-    last_item = items[PAGE_SIZE - 1]
-    next_cursor = encode_cursor(Cursor(last_item.created_at, last_item.id))
-    return MovementPage(items=items[:PAGE_SIZE], next_cursor=next_cursor)
+    page, next_cursor = split_page(
+        items, lambda item: encode_cursor(Cursor(item.created_at, item.id))
+    )
+    return MovementPage(items=page, next_cursor=next_cursor)
 
 
 def summarize_movements(
