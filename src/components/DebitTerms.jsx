@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAvailableCents } from '../hooks/useAvailableCents';
 import { formatMoney } from '../utils/money';
 import AppText from './AppText';
+import CompactText from './CompactText';
 
 /** A debit's recipient, amount, fee and remaining balance. */
 const DebitTerms = ({ title, amountCents, feeCents = 0 }) => {
@@ -12,18 +13,18 @@ const DebitTerms = ({ title, amountCents, feeCents = 0 }) => {
 
   return (
     <>
-      <AppText align="center" color="textSecondary" variant="bodySmall">
+      <CompactText align="center" color="textSecondary" variant="bodySmall">
         {title}
-      </AppText>
+      </CompactText>
       <AppText align="center" variant="amount">
         {formatMoney(amountCents)}
       </AppText>
-      <AppText align="center" color="textSecondary" variant="bodySmall">
+      <CompactText align="center" color="textSecondary" variant="bodySmall">
         {t(feeCents > 0 ? 'pin.termsWithFee' : 'pin.terms', {
           feeCents,
           remainingCents,
         })}
-      </AppText>
+      </CompactText>
     </>
   );
 };

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../theme';
 import { PIN_LENGTH } from '../utils/pin';
-import AppText from './AppText';
+import CompactText from './CompactText';
 import FieldError from './FieldError';
 import Keypad from './Keypad';
 import TextButton from './TextButton';
@@ -33,9 +33,9 @@ const PinEntry = ({
   return (
     <View style={styles.container}>
       <View style={styles.status}>
-        <AppText align="center" variant="button">
+        <CompactText align="center" variant="button">
           {prompt}
-        </AppText>
+        </CompactText>
         <View
           accessible
           aria-label={t('pin.progress', {
@@ -62,7 +62,7 @@ const PinEntry = ({
           />
         )}
         {onForgotPin && !isSubmitting && (
-          <TextButton label={t('pin.forgot')} onPress={onForgotPin} />
+          <TextButton isCompact label={t('pin.forgot')} onPress={onForgotPin} />
         )}
       </View>
       <Keypad

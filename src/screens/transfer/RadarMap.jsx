@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import AppText from '../../components/AppText';
+import CompactText from '../../components/CompactText';
 import Avatar from '../../components/Avatar';
 import { listVisibleTiles } from '../../components/map/projection';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -71,15 +71,14 @@ const RadarMap = ({ position, holders = [], isSearching = false }) => {
         ))}
       </View>
       {hasStreets && (
-        <AppText
+        <CompactText
           align="right"
-          allowFontScaling={false}
           color="label"
           style={styles.credit}
           variant="badge"
         >
           {t('radar.mapCredit')}
-        </AppText>
+        </CompactText>
       )}
     </View>
   );

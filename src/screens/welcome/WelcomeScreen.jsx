@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ import FocusedStatusBar from '../../components/FocusedStatusBar';
 import LogoTile from '../../components/LogoTile';
 import TextButton from '../../components/TextButton';
 import { selectSessionEndReason } from '../../store/sessionSlice';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import FeatureCard from './FeatureCard';
 
 const FEATURE_ICONS = {
@@ -25,6 +25,9 @@ const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const endReason = useSelector(selectSessionEndReason);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
 
   useEffect(() => {
     if (endReason) {
@@ -38,7 +41,14 @@ const WelcomeScreen = ({ navigation }) => {
       variant="page"
     >
       <FocusedStatusBar isOnDark />
-      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        tabIndex={0}
+      >
         <FadeIn style={styles.brand}>
           <LogoTile />
           <AppText
@@ -62,7 +72,7 @@ const WelcomeScreen = ({ navigation }) => {
           />
         ))}
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isOverflowing && styles.divided]}>
         <Button
           label={t('signIn.open')}
           onPress={() => navigation.navigate('SignIn')}
@@ -100,6 +110,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
+  },
+  // Marks the edge under which the content scrolls.
+  divided: {
+    backgroundColor: colors.shadeOnDark,
+    boxShadow: `0 -1px 0 ${colors.borderOnDark}`,
   },
   helpLink: { marginTop: -spacing.sm, paddingHorizontal: 0 },
 });
