@@ -25,7 +25,7 @@ GIFT_CODE = "PXL7Q2M9K4TZ"
 @pytest.fixture(autouse=True)
 def log_entries(monkeypatch):
     capture = LogCapture()
-    monkeypatch.setattr("cauce.api.middleware.logger", structlog.wrap_logger(None, [capture]))
+    monkeypatch.setattr(structlog, "get_logger", lambda: structlog.wrap_logger(None, [capture]))
     return capture.entries
 
 

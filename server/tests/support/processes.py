@@ -1,6 +1,7 @@
 """Real `cauce` processes on loopback."""
 
 import copy
+import itertools
 import os
 import socket
 import subprocess
@@ -19,6 +20,11 @@ from tests.support.server import SECRET_KEY, ServerDatabase, build_settings
 CAUCE_PATH = Path(sys.executable).with_name("cauce")
 TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
+# Below the ephemeral range, from which the system assigns ports to other sockets.
+FIRST_PORT = 15_000
+PORTS_PER_WORKER = 250
+# The start differs between test runs that overlap.
+PORT_COUNTER = itertools.count(os.getpid())
 
 
 def wait_until(predicate):
@@ -30,8 +36,14 @@ def wait_until(predicate):
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    """Return a port that no other test draws before the server has started and bound it."""
+    worker_index = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+    first_port = FIRST_PORT + worker_index * PORTS_PER_WORKER
+    for count in itertools.islice(PORT_COUNTER, PORTS_PER_WORKER):
+        port = first_port + count % PORTS_PER_WORKER
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
+    raise OSError(f"no free port among the {PORTS_PER_WORKER} from {first_port}")
 
 
 def build_environment(database_url, **settings):
