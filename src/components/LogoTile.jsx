@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
 import Logo from './Logo';
 
-const LogoTile = ({ size = 88 }) => (
-  <View
-    style={[styles.tile, { borderRadius: size / 4, height: size, width: size }]}
-  >
-    <Logo size={size * 0.64} />
+const SIZE = 88;
+
+const LogoTile = () => (
+  <View style={styles.tile}>
+    <Logo size={SIZE * 0.64} />
   </View>
 );
 
@@ -17,6 +17,9 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     backgroundColor: colors.card,
+    borderRadius: SIZE / 4,
+    height: SIZE,
     justifyContent: 'center',
+    width: SIZE,
   },
 });

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getPagingState } from '../api/paging';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { spacing } from '../theme';
 import Button from './Button';
@@ -24,9 +25,8 @@ const PagedListScreen = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fetchNextPage, hasNextPage, isFetching, refetch } = query;
+  const { error, loadNextPage, refetch, retryRequest } = getPagingState(query);
   const refreshProps = usePullToRefresh(refetch);
-  const error = isFetching ? undefined : query.error;
   const header = <ScreenHeader title={title} />;
 
   if (!rows) {
@@ -65,15 +65,13 @@ const PagedListScreen = ({
             {query.isFetchingNextPage && <Skeleton rowCount={2} />}
             <ErrorNotice
               error={error}
-              onRetry={query.isFetchNextPageError ? fetchNextPage : refetch}
+              onRetry={retryRequest}
               title={t('movements.loadMoreFailed')}
             />
           </View>
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() =>
-          hasNextPage && !isFetching && !error && fetchNextPage()
-        }
+        onEndReached={loadNextPage}
         {...refreshProps}
         {...listProps}
       />
